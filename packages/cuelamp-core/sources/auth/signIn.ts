@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { defineEndpoint } from '../api/endpoint';
+import { createTextSchema, emailSchema, idSchema, nameSchema } from '../fields';
+
+const passwordSchema = z.string().max(200, 'Use at most 200 characters.');
+export const currentPasswordSchema = passwordSchema.min(1, 'Enter your password.');
+export const newPasswordSchema = passwordSchema.min(8, 'Use at least 8 characters.');
+
+/** A code from a mail. Also accepts the whole link that contains it. */
+export const mailedCodeSchema = createTextSchema(2000)
+    .min(1, 'Paste the link or code from your email.')
+    .overwrite((text) => /[?&]code=([\w-]+)/.exec(text)?.[1] ?? text);
+
+export const userSchema = z.object({ id: idSchema, email: z.string(), name: z.string() });
+export type User = z.infer<typeof userSchema>;
+
+export const tokenRequestSchema = z.object({
+    /** With "cookie" the token is set as an HttpOnly cookie and left out of the response. */
+    transport: z.enum(['bearer', 'cookie']).default('bearer'),
+    deviceName: nameSchema.default('Unknown device'),
+});
+export type TokenRequest = z.infer<typeof tokenRequestSchema>;
+
+export const signInResultSchema = z.object({ token: z.string().optional(), user: userSchema });
+export type SignInResult = z.infer<typeof signInResultSchema>;
+
+export const signInEndpoint = defineEndpoint({
+    title: 'Sign in with email and password',
+    method: 'POST',
+    path: 'auth/sign-in',
+    input: tokenRequestSchema.extend({ email: emailSchema, password: currentPasswordSchema }),
+    output: signInResultSchema,
+});
+
+export const signOutEndpoint = defineEndpoint({
+    title: 'Sign out',
+    method: 'POST',
+    path: 'auth/sign-out',
+    input: z.object({}),
+    output: z.object({}),
+});
+
+export const invitationAcceptEndpoint = defineEndpoint({
+    title: 'Accept an invitation',
+    method: 'POST',
+    path: 'auth/accept-invitation',
+    input: tokenRequestSchema.extend({ code: mailedCodeSchema, name: nameSchema, password: newPasswordSchema }),
+    output: signInResultSchema.extend({ workspaceId: idSchema }),
+});

@@ -1,0 +1,4 @@
+/** "1 edit", "2 edits". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+    return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
