@@ -1,0 +1,30 @@
+import { createNotFoundRefusal } from '@cuelamp/core';
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+
+/** Expo puts a content hash in the name of every file under these directories. */
+const HASHED_FILE_PATH = /[\\/](_expo|assets)[\\/]/;
+const NON_SCREEN_URL = /^\/(v1|_expo|assets)\//;
+
+/** Serves the exported browser app. Every other GET gets index.html, so that a screen's address survives a reload. */
+export async function registerWebApp(app: FastifyInstance, directory: string | undefined): Promise<void> {
+    if (directory) {
+        await app.register(fastifyStatic, {
+            root: directory,
+            wildcard: false,
+            cacheControl: false,
+            setHeaders: (response, filePath) =>
+                response.setHeader(
+                    'cache-control',
+                    HASHED_FILE_PATH.test(filePath.slice(directory.length - 1))
+                        ? 'public, max-age=31536000, immutable'
+                        : 'no-cache',
+                ),
+        });
+    }
+    app.setNotFoundHandler(async (request, reply) => {
+        if (!directory || request.method !== 'GET' || NON_SCREEN_URL.test(request.url))
+            throw createNotFoundRefusal('address');
+        return reply.sendFile('index.html');
+    });
+}

@@ -1,0 +1,54 @@
+create extension if not exists btree_gist;
+create extension if not exists pg_trgm;
+
+create table workspaces (
+    id uuid primary key,
+    revision bigint not null
+);
+
+-- The columns that every record table starts with: create table x (like record_columns, ...).
+create table record_columns (
+    workspace_id uuid not null,
+    id uuid not null,
+    revision bigint not null,
+    updated_at timestamptz not null,
+    field_edited_at jsonb not null
+);
+
+create table workspace_profiles (
+    like record_columns,
+    name text not null,
+    currency text not null,
+    timezone text not null,
+    week_start smallint not null check (week_start between 0 and 6),
+    email text,
+    phone text not null,
+    address text not null,
+    role_permissions jsonb not null,
+    primary key (workspace_id, id),
+    foreign key (workspace_id) references workspaces on delete cascade,
+    check (id = workspace_id)
+);
+
+create table edit_log (
+    workspace_id uuid not null references workspaces on delete cascade,
+    member_id uuid,
+    idempotency_key uuid not null,
+    name text not null,
+    revision bigint not null,
+    summary text not null,
+    changes json not null,
+    subject_ids uuid[] not null,
+    refusal json,
+    edited_at timestamptz not null,
+    received_at timestamptz not null,
+    constraint edit_log_idempotency_key unique (workspace_id, member_id, idempotency_key)
+);
+create index edit_log_by_subject on edit_log using gin (subject_ids) with (fastupdate = off);
+
+-- Holds cross-server messages that exceed the NOTIFY payload limit.
+create table socket_io_attachments (
+    id bigserial primary key,
+    created_at timestamptz not null default now(),
+    payload bytea
+);
