@@ -1,0 +1,2 @@
+// Browsers implement all of Intl that the app uses.
+export {};

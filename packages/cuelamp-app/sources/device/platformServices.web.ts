@@ -1,0 +1,57 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { osName } from 'expo-device';
+import { delMany, getMany, keys, set } from 'idb-keyval';
+import { ConnectionError, readRefusal } from '@/sync/apiClient';
+import type { KeyValueStorage, TabCoordinator } from '@/sync/storage';
+import type { DeviceServices, FileDownload } from './deviceServices';
+import { watchNetwork } from './network';
+
+// AsyncStorage is localStorage here. Cached reads go to IndexedDB so that they cannot use up the queue's 5 MB quota.
+const indexedDbStorage: KeyValueStorage = {
+    getAllKeys: () => keys<string>(),
+    setItem: (key, value) => set(key, value),
+    multiRemove: (removedKeys) => delMany([...removedKeys]),
+    async multiGet(requestedKeys) {
+        const values = await getMany<string>([...requestedKeys]);
+        return requestedKeys.map((key, index) => [key, values[index] ?? null]);
+    },
+};
+
+const tabs: TabCoordinator = {
+    async runExclusively(lockName, task) {
+        await navigator.locks.request(lockName, task);
+    },
+    watchStorage(keyPrefix, listener) {
+        const handleStorageEvent = ({ key }: StorageEvent) => key?.startsWith(keyPrefix) && listener();
+        window.addEventListener('storage', handleStorageEvent);
+        return () => window.removeEventListener('storage', handleStorageEvent);
+    },
+};
+
+async function shareFile({ url, headers, fileName }: FileDownload): Promise<void> {
+    const response = await fetch(url, { headers }).catch((cause: unknown) => {
+        throw new ConnectionError(`Download of ${fileName} failed`, { cause });
+    });
+    if (!response.ok) throw readRefusal(response.status, await response.json());
+    const link = Object.assign(document.createElement('a'), {
+        href: URL.createObjectURL(await response.blob()),
+        download: fileName,
+    });
+    link.click();
+    URL.revokeObjectURL(link.href);
+}
+
+export function createPlatformServices(): DeviceServices {
+    return {
+        storage: AsyncStorage,
+        cacheStorage: indexedDbStorage,
+        defaultServerUrl: window.location.origin,
+        deviceName: osName ? `Browser on ${osName}` : 'Browser',
+        watchNetwork,
+        shareFile,
+        tabs,
+        setWindowTitle(title) {
+            document.title = title;
+        },
+    };
+}

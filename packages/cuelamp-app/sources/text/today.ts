@@ -1,0 +1,15 @@
+export const todayText = {
+    clockIn: 'Clock in',
+    clockOut: 'Clock out',
+    onShift: 'On shift',
+    offShift: 'Off shift',
+    ready: 'Ready when you are',
+    since: (time: string) => `Since ${time}`,
+    sinceInline: (time: string) => `since ${time}`,
+    weekTotal: (duration: string) => `This week ${duration}`,
+    timerLabel: (duration: string) => `On shift for ${duration}`,
+    nobodyOnShift: 'Nobody is clocked in',
+    upNext: 'Up next',
+    nothingBooked: 'Nothing is booked yet',
+    noEngineer: 'No engineer',
+};
