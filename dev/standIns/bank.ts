@@ -1,0 +1,5 @@
+import type { StandInOptions } from './options';
+
+export async function startBank(_options: StandInOptions) {
+    return { environment: {}, stop: async () => undefined };
+}

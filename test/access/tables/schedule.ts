@@ -1,0 +1,18 @@
+import { EVERY_ROLE, OFFICE_ROLES, OWNER_AND_MANAGER, type AccessTable } from '../accessTable';
+
+export const table: AccessTable = {
+    routes: {
+        'GET rooms': EVERY_ROLE,
+        'GET rooms/{id}': EVERY_ROLE,
+        'GET rooms/{id}/history': EVERY_ROLE,
+        'POST rooms': OWNER_AND_MANAGER,
+        'GET clients': OFFICE_ROLES,
+        'GET clients/{id}': OFFICE_ROLES,
+        'GET bookings': OFFICE_ROLES,
+        'GET bookings/{id}': OFFICE_ROLES,
+        'GET sessions': EVERY_ROLE,
+        'GET sessions/{id}': EVERY_ROLE,
+        'GET sessions/{id}/history': EVERY_ROLE,
+    },
+    liveEvents: { rooms: EVERY_ROLE, clients: OFFICE_ROLES, bookings: OFFICE_ROLES, sessions: EVERY_ROLE },
+};
