@@ -32,12 +32,12 @@ async function readBody<Body>(response: Response): Promise<Body> {
 }
 
 /** A typed HTTP client for one member. Methods that return a parsed body reject with a `Refusal` on an error status. */
-export function createTestClient(serverUrl: string, workspaceId: string, token?: string) {
+export function createTestClient(serverUrl: string, workspaceId: string, token?: string, sendHttpRequest = fetch) {
     function sendRequest(
         { method, path, body }: RequestParts,
         headers: Record<string, string> = {},
     ): Promise<Response> {
-        return fetch(serverUrl + path, {
+        return sendHttpRequest(serverUrl + path, {
             method,
             headers: {
                 ...(token && { authorization: `Bearer ${token}` }),

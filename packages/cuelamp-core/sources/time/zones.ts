@@ -21,10 +21,27 @@ export const timezoneSchema = z
     .refine(isTimeZone, { error: 'Use a time zone name like America/New_York.', abort: true })
     .overwrite((name) => new Intl.DateTimeFormat('en-US', { timeZone: name }).resolvedOptions().timeZone);
 
-export function getZoneOffsetMs(epochMs: number, timezone: string): number {
+function computeZoneOffsetMs(epochMs: number, timezone: string): number {
     const offsetMinutes = tzOffset(timezone, new Date(epochMs));
     if (Number.isNaN(offsetMinutes)) throw new Error(`No UTC offset for timezone "${timezone}" at epochMs ${epochMs}`);
     return offsetMinutes * MINUTE_MS;
+}
+
+/** The offset at each UTC midnight, by zone. The polyfilled Intl takes about a millisecond per lookup. */
+const midnightOffsetsMs = new Map<string, number>();
+
+function getMidnightOffsetMs(dayIndex: number, timezone: string): number {
+    const key = `${timezone} ${dayIndex}`;
+    const offsetMs = midnightOffsetsMs.get(key) ?? computeZoneOffsetMs(dayIndex * DAY_MS, timezone);
+    midnightOffsetsMs.set(key, offsetMs);
+    return offsetMs;
+}
+
+export function getZoneOffsetMs(epochMs: number, timezone: string): number {
+    const dayIndex = Math.floor(epochMs / DAY_MS);
+    const offsetMs = getMidnightOffsetMs(dayIndex, timezone);
+    const hasClockChange = offsetMs !== getMidnightOffsetMs(dayIndex + 1, timezone);
+    return hasClockChange ? computeZoneOffsetMs(epochMs, timezone) : offsetMs;
 }
 
 function toWallClockText(instant: string, timezone: string): string {
