@@ -1,5 +1,40 @@
 import type { Area } from '../area';
+import { invoiceType } from './invoice';
+import { invoiceCreateEdit, invoiceUpdateEdit } from './invoiceDraft';
+import { invoiceList } from './invoiceList';
+import { invoiceRemindEdit } from './invoiceRemind';
+import { invoiceSendEdit } from './invoiceSend';
+import { invoiceVoidEdit } from './invoiceVoid';
+import { paymentList, paymentType } from './payment';
+import { paymentRecordEdit } from './paymentRecord';
+import { paymentReverseEdit } from './paymentReverse';
 
+export * from './access';
 export * from './amounts';
+export * from './invoice';
+export * from './invoiceDraft';
+export * from './invoiceLine';
+export * from './invoiceList';
+export * from './invoiceMail';
+export * from './invoiceRemind';
+export * from './invoiceSend';
+export * from './invoiceTotals';
+export * from './invoiceVoid';
+export * from './payment';
+export * from './paymentRecord';
+export * from './paymentReverse';
+export * from './unbilledTime';
 
-export const moneyArea: Area = { recordTypes: [], lists: [], edits: [] };
+export const moneyArea: Area = {
+    recordTypes: [invoiceType, paymentType],
+    lists: [invoiceList, paymentList],
+    edits: [
+        invoiceCreateEdit,
+        invoiceUpdateEdit,
+        invoiceSendEdit,
+        invoiceRemindEdit,
+        invoiceVoidEdit,
+        paymentRecordEdit,
+        paymentReverseEdit,
+    ],
+};
