@@ -51,3 +51,12 @@ export function getShiftDurationMs(shift: Pick<Shift, 'clockIn' | 'clockOut'>, n
 export function isShiftFlagged(shift: Pick<Shift, 'clockIn' | 'clockOut'>, now: string): boolean {
     return shift.clockOut === null && getShiftDurationMs(shift, now) >= SHIFT_FLAG_THRESHOLD_MS;
 }
+
+/** A shift of zero length, such as a voided one, overlaps nothing. */
+export function isShiftEmpty(shift: Pick<Shift, 'clockIn' | 'clockOut'>): boolean {
+    return shift.clockOut === shift.clockIn;
+}
+
+export function truncateToMinute(instant: string): string {
+    return `${instant.slice(0, 16)}:00.000Z`;
+}

@@ -7,7 +7,7 @@ import { Refusal } from '../refusal';
 import { formatDateTime } from '../time/formatting';
 import { getDurationMs, MINUTE_MS } from '../time/instants';
 import { allowEveryMember } from '../team/permissions';
-import { shiftSourceSchema, shiftType } from './shift';
+import { isShiftEmpty, shiftSourceSchema, shiftType } from './shift';
 
 /** A clock-in this close before the previous clock-out is treated as clock skew between two devices. */
 const CLOCK_SKEW_TOLERANCE_MS = MINUTE_MS;
@@ -20,11 +20,12 @@ export const shiftClockInEdit = defineEdit({
     input: z.object({ id: idSchema, source: shiftSourceSchema }),
     isAllowed: allowEveryMember,
     *decide({ id, source }, { actor, editedAt, now, timezone }) {
-        const [overlappingShift] = yield* findRecords(
+        const laterShifts = yield* findRecords(
             shiftType,
             { memberId: actor.memberId, or: [{ clockOut: null }, { clockOut: { gt: editedAt } }] },
             { orderBy: { field: 'clockIn', direction: 'desc' } },
         );
+        const overlappingShift = laterShifts.find((shift) => !isShiftEmpty(shift));
         if (overlappingShift?.clockOut === null) {
             const since = formatDateTime(overlappingShift.clockIn, timezone);
             throw new Refusal('shift_already_open', `You’re already clocked in, since ${since}.`);

@@ -1,7 +1,9 @@
-import type { Shift } from '@cuelamp/core';
+import type { PlannedShift, Shift, ShiftCorrection } from '@cuelamp/core';
 
 declare module '../../storage/database' {
     interface Tables {
         shifts: RecordRow<Shift>;
+        plannedShifts: RecordRow<PlannedShift>;
+        shiftCorrections: RecordRow<ShiftCorrection>;
     }
 }
