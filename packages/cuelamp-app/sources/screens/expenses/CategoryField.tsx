@@ -1,0 +1,61 @@
+import { normalizeCategory, type Expense } from '@cuelamp/core';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useController } from 'react-hook-form';
+import { ChipGroup } from '@/components/ChipGroup';
+import { TextField } from '@/components/forms/TextField';
+import { Stack } from '@/components/Stack';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { expensesText } from '@/text/expenses';
+import type { ExpenseFormControl } from './ExpenseFields';
+import { useExpenseCategories } from './useExpenseCategories';
+
+interface CategoryFieldProps {
+    control: ExpenseFormControl;
+    /** The vendor's latest expense. Its category fills the field unless the user has chosen one. */
+    latestExpense: Expense | undefined;
+}
+
+export function CategoryField({ control, latestExpense }: CategoryFieldProps) {
+    const labels = expensesText.fields;
+    const {
+        field: { value, onChange },
+    } = useController({ control, name: 'category' });
+    const categories = useExpenseCategories();
+    const isWide = useIsWideLayout();
+
+    const lastCategory = latestExpense?.category ?? '';
+    const autofilledCategory = useRef('');
+    const autofillCategory = useEffectEvent((category: string) => {
+        const isChosenByUser = value !== '' && value !== autofilledCategory.current;
+        if (isChosenByUser || value === category) return;
+        autofilledCategory.current = category;
+        onChange(category);
+    });
+    useEffect(() => autofillCategory(lastCategory), [lastCategory]);
+
+    /** Adopts the spelling of a known category, so that "rent" and "Rent" stay one row in reports. */
+    function handleTextChange(text: string): void {
+        const category = normalizeCategory(text, categories);
+        onChange(category.length === text.length ? category : text);
+    }
+
+    return (
+        <Stack gap="xs">
+            <TextField
+                control={control}
+                name="category"
+                label={labels.category}
+                placeholder={labels.categoryPlaceholder}
+                hint={latestExpense && value === lastCategory ? labels.lastCategory(latestExpense.vendor) : undefined}
+                onChangeText={handleTextChange}
+            />
+            <ChipGroup
+                isScrollable={!isWide}
+                label={labels.categories}
+                options={categories.map((category) => ({ value: category, label: category }))}
+                value={value}
+                onChange={onChange}
+            />
+        </Stack>
+    );
+}
