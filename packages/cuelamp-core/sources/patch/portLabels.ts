@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { LIMITS, noteSchema } from '../fields';
+import { Refusal } from '../refusal';
+import { PORT_LIMIT_MESSAGE } from './port';
+
+const ENTRY_SEPARATOR = /[,;\n\t]/;
+/** A number, a dash or a word for one, an optional repeated name, and a number: "1-24", "1 to 24", "1 – Line 24". */
+const RANGE = /(\d+) ?(?:[-\u2010-\u2015\u2212~…]+|\.{2,}|to|thru|through) ?(\D*?)(\d+)/gi;
+
+function createLabelRefusal(message: string): Refusal {
+    return new Refusal('invalid_input', message, { status: 400 });
+}
+
+/** Expands one entry, such as "Line 1-24" or "Word clock". Leading zeros of the first number set the width. */
+function expandEntry(entry: string): string[] {
+    const [match, secondMatch] = [...entry.matchAll(RANGE)];
+    if (!match) return [entry];
+    if (secondMatch) throw createLabelRefusal(`“${entry}” has two ranges. Put a comma between them.`);
+
+    const [rangeText, firstDigits = '', repeatedName = '', lastDigits = ''] = match;
+    const prefix = entry.slice(0, match.index);
+    const suffix = entry.slice(match.index + rangeText.length);
+    // In "Mic 1 - U87" the dash separates two names, not the ends of a range.
+    if (!prefix.trim().toLowerCase().endsWith(repeatedName.trim().toLowerCase())) return [entry];
+
+    const [first, last] = [Number(firstDigits), Number(lastDigits)];
+    if (last < first) throw createLabelRefusal(`“${entry}” runs backwards. Put the lower number first.`);
+    if (last - first >= LIMITS.portsPerDevice)
+        throw createLabelRefusal(`“${entry}” is too many. ${PORT_LIMIT_MESSAGE}`);
+    return Array.from(
+        { length: last - first + 1 },
+        (_, index) => prefix + String(first + index).padStart(firstDigits.length, '0') + suffix,
+    );
+}
+
+function findDuplicateLabel(labels: string[]): string | undefined {
+    const lowercaseLabels = labels.map((label) => label.toLowerCase());
+    return labels.find((label, index) => lowercaseLabels.indexOf(label.toLowerCase()) < index);
+}
+
+/** Reads a list of names and ranges, such as "Line 1–24, Mix L, Mix R". Throws a `Refusal` that says what is wrong. */
+export function parsePortLabels(text: string): string[] {
+    const entries = text
+        .split(ENTRY_SEPARATOR)
+        .map((entry) => entry.replace(/\s+/g, ' ').trim())
+        .filter((entry) => entry !== '');
+    const labels: string[] = [];
+    for (const entry of entries) {
+        if (entry.length > LIMITS.nameLength)
+            throw createLabelRefusal(`Use at most ${LIMITS.nameLength} characters for each name.`);
+        labels.push(...expandEntry(entry));
+        if (labels.length > LIMITS.portsPerDevice) throw createLabelRefusal(PORT_LIMIT_MESSAGE);
+    }
+    const duplicateLabel = findDuplicateLabel(labels);
+    if (duplicateLabel) throw createLabelRefusal(`“${duplicateLabel}” is listed twice.`);
+    return labels;
+}
+
+/** A form field that holds text for `parsePortLabels`. */
+export const portLabelsSchema = noteSchema.transform((text, context) => {
+    try {
+        return parsePortLabels(text);
+    } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        context.addIssue(error.message);
+        return z.NEVER;
+    }
+});
