@@ -1,15 +1,44 @@
 import { z } from 'zod';
-import { createTextSchema, emailSchema, LIMITS, nameSchema, searchSchema } from '../fields';
+import { createTextSchema, emailSchema, idSchema, LIMITS, nameSchema, searchSchema } from '../fields';
+import { createRecord, type Change } from '../records/changes';
 import { defineList } from '../records/list';
 import { baseRecordSchema, defineRecordType } from '../records/recordType';
 import { hasPermission } from '../team/permissions';
 
+const phoneSchema = createTextSchema(LIMITS.nameLength);
+
 const clientSchema = baseRecordSchema.extend({
     name: nameSchema,
+    /** `normalizeName(name)`, the key for sorting and searching. PostgreSQL fills it in on rows imported without it. */
+    normalizedName: createTextSchema(LIMITS.nameLength).optional(),
     email: emailSchema.nullable(),
-    phone: createTextSchema(LIMITS.nameLength).nullable(),
+    phone: phoneSchema.nullable(),
 });
 export type Client = z.infer<typeof clientSchema>;
+
+const blankAsNullSchema = z
+    .string()
+    .trim()
+    .transform((text) => text || null);
+
+export const clientInputSchema = z.object({
+    id: idSchema,
+    name: nameSchema,
+    email: blankAsNullSchema.pipe(emailSchema.nullable()).nullish(),
+    phone: blankAsNullSchema.pipe(phoneSchema.nullable()).nullish(),
+});
+
+/** Lowercases `name`, strips accents, straightens apostrophes and collapses whitespace. */
+export function normalizeName(name: string): string {
+    return name
+        .toLowerCase()
+        .normalize('NFD')
+        .replace(/[\u0300-\u036f]/g, '')
+        .normalize('NFC')
+        .replace(/[‘’]/g, "'")
+        .replace(/\s+/g, ' ')
+        .trim();
+}
 
 export const clientType = defineRecordType({
     collection: 'clients',
@@ -22,7 +51,24 @@ export const clientList = defineList({
     recordType: clientType,
     params: z.object({ search: searchSchema }).partial(),
     buildQuery: ({ search }) => ({
-        where: { name: { contains: search } },
-        orderBy: { field: 'name', direction: 'asc' },
+        where: search
+            ? {
+                  or: [
+                      { normalizedName: { contains: normalizeName(search) } },
+                      { email: { contains: search } },
+                      { phone: { contains: search } },
+                  ],
+              }
+            : {},
+        orderBy: { field: 'normalizedName', direction: 'asc' },
     }),
 });
+
+export function createClientRecord({
+    id,
+    name,
+    email = null,
+    phone = null,
+}: z.output<typeof clientInputSchema>): Change {
+    return createRecord(clientType, { id, name, normalizedName: normalizeName(name), email, phone });
+}

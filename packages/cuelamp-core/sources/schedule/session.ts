@@ -4,6 +4,7 @@ import { defineList } from '../records/list';
 import type { Filter } from '../records/query';
 import { baseRecordSchema, defineRecordType } from '../records/recordType';
 import { allowEveryMember } from '../team/permissions';
+import { formatDateTime } from '../time/formatting';
 import { addMilliseconds, DAY_MS } from '../time/instants';
 
 const sessionSchema = baseRecordSchema.extend({
@@ -25,6 +26,19 @@ export function getSessionStatus(session: Pick<Session, 'status' | 'start' | 'en
     if (session.status === 'tentative' || session.status === 'cancelled') return session.status;
     if (now >= session.end) return 'completed';
     return now >= session.start ? 'in_progress' : 'confirmed';
+}
+
+/** Every session that is not cancelled holds its room. */
+export function isSessionActive({ status }: Pick<Session, 'status'>): boolean {
+    return status !== 'cancelled';
+}
+
+/** "Ines Varga, Thu, Jan 7 at 16:00", for summaries. */
+export function describeSession(
+    { clientName, start }: Pick<Session, 'clientName' | 'start'>,
+    timezone: string,
+): string {
+    return `${clientName}, ${formatDateTime(start, timezone)}`;
 }
 
 export const sessionType = defineRecordType({
@@ -52,10 +66,11 @@ export const sessionList = defineList({
             bookingId: idSchema,
             clientId: idSchema,
             engineerId: idSchema,
+            order: z.enum(['asc', 'desc']),
         })
         .partial(),
-    buildQuery: ({ from, to, roomId, bookingId, clientId, engineerId }) => ({
+    buildQuery: ({ from, to, roomId, bookingId, clientId, engineerId, order = 'asc' }) => ({
         where: { ...buildSessionOverlapFilter(from, to), roomId, bookingId, clientId, engineerId },
-        orderBy: { field: 'start', direction: 'asc' },
+        orderBy: { field: 'start', direction: order },
     }),
 });

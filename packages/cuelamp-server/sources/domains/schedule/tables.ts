@@ -1,4 +1,4 @@
-import type { Booking, Client, Room, Session } from '@cuelamp/core';
+import type { Booking, Checklist, ChecklistTemplate, Client, Room, Session } from '@cuelamp/core';
 
 declare module '../../storage/database' {
     interface Tables {
@@ -6,5 +6,7 @@ declare module '../../storage/database' {
         clients: RecordRow<Client>;
         bookings: RecordRow<Booking>;
         sessions: RecordRow<Session>;
+        checklistTemplates: RecordRow<ChecklistTemplate>;
+        checklists: RecordRow<Checklist>;
     }
 }

@@ -11,12 +11,23 @@ create table rooms (
 create table clients (
     like record_columns,
     name text not null,
+    -- The "C" collation matches the order in which the app sorts cached pages.
+    normalized_name text collate "C" not null,
     email text,
     phone text,
     primary key (workspace_id, id),
     foreign key (workspace_id) references workspaces on delete cascade
 );
-create index clients_by_name on clients (workspace_id, name, id);
+create index clients_by_name on clients (workspace_id, normalized_name, id);
+
+create function set_default_normalized_name() returns trigger language plpgsql as $$
+begin
+    new.normalized_name := lower(new.name);
+    return new;
+end
+$$;
+create trigger clients_default_normalized_name before insert on clients
+    for each row when (new.normalized_name is null) execute function set_default_normalized_name();
 
 create table bookings (
     like record_columns,
@@ -51,3 +62,5 @@ create table sessions (
 create index sessions_by_start on sessions (workspace_id, start, id);
 create index sessions_by_booking on sessions (workspace_id, booking_id);
 create index sessions_by_client on sessions (workspace_id, client_id, start);
+create index sessions_by_room on sessions (workspace_id, room_id, start);
+create index sessions_by_engineer on sessions (workspace_id, engineer_id, start);

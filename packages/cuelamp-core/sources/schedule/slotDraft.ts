@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { dateSchema, localTimeSchema } from '../fields';
+import { parseInput } from '../refusal';
+import { addDays } from '../time/dates';
+import { addMilliseconds, DAY_MS, getDurationMs } from '../time/instants';
+import { resolveLocalTime, toLocalDate, toLocalTime } from '../time/zones';
+import { assertValidSessionInterval, type Slot } from './slot';
+
+const wallClockSchema = z.object({ date: dateSchema, time: localTimeSchema });
+
+/** A date and time on the studio's wall clock, as pickers hold them. Either may be incomplete while being typed. */
+export type WallClock = z.input<typeof wallClockSchema>;
+
+/** A slot as a form holds it. */
+export interface SlotDraft {
+    roomId: string;
+    start: WallClock;
+    end: WallClock;
+}
+
+export function toWallClock(instant: string, timezone: string): WallClock {
+    return { date: toLocalDate(instant, timezone), time: toLocalTime(instant, timezone) };
+}
+
+export function toSlotDraft({ roomId, start, end }: Slot, timezone: string): SlotDraft {
+    return { roomId, start: toWallClock(start, timezone), end: toWallClock(end, timezone) };
+}
+
+/** Throws a `Refusal` whose `field` starts with "start" or "end". */
+export function resolveSlotDraft(draft: SlotDraft, timezone: string): Slot {
+    const { start, end } = parseInput(z.object({ start: wallClockSchema, end: wallClockSchema }), draft);
+    const slot = {
+        roomId: draft.roomId,
+        start: resolveLocalTime(start.date, start.time, timezone, 'start'),
+        end: resolveLocalTime(end.date, end.time, timezone, 'end'),
+    };
+    assertValidSessionInterval(slot);
+    return slot;
+}
+
+/** Reads `wallClock` as UTC, where arithmetic ignores clock changes. Returns undefined when it is incomplete. */
+function toUtcInstant({ date, time }: WallClock): string | undefined {
+    const instant = `${date}T${time}:00Z`;
+    return z.iso.datetime().safeParse(instant).success ? instant : undefined;
+}
+
+/** Returns 0 when either end of `draft` is incomplete. */
+function getWallClockDurationMs(draft: SlotDraft): number {
+    const [start, end] = [toUtcInstant(draft.start), toUtcInstant(draft.end)];
+    return start && end ? getDurationMs(start, end) : 0;
+}
+
+/** Sets the start and, when the draft has a positive wall-clock duration, moves the end to keep it. */
+export function setDraftStart(draft: SlotDraft, start: WallClock): SlotDraft {
+    const durationMs = getWallClockDurationMs(draft);
+    const utcStart = toUtcInstant(start);
+    if (!utcStart || durationMs <= 0) return { ...draft, start };
+    return { ...draft, start, end: toWallClock(addMilliseconds(utcStart, durationMs), 'UTC') };
+}
+
+/** Sets the end time. An overnight draft whose new end time follows its start time returns to a single date. */
+export function setDraftEndTime(draft: SlotDraft, time: string): SlotDraft {
+    const endsOnStartDate = getWallClockDurationMs(draft) < DAY_MS && time > draft.start.time;
+    return { ...draft, end: { date: endsOnStartDate ? draft.start.date : draft.end.date, time } };
+}
+
+/** Keeps the wall-clock times, so a weekly session stays at its hour across a clock change. Both dates must be valid. */
+export function shiftDraftByDays({ roomId, start, end }: SlotDraft, dayCount: number): SlotDraft {
+    return {
+        roomId,
+        start: { ...start, date: addDays(start.date, dayCount) },
+        end: { ...end, date: addDays(end.date, dayCount) },
+    };
+}
