@@ -1,0 +1,40 @@
+import { invoiceType, invoiceUpdateEdit, type Invoice } from '@cuelamp/core';
+import { useState } from 'react';
+import { EmptyState } from '@/components/EmptyState';
+import { ReadState } from '@/components/ReadState';
+import { Screen } from '@/components/Screen';
+import { goBack } from '@/navigation/navigate';
+import { useRecord } from '@/sync/useRecords';
+import { useSubmitEdit } from '@/sync/useSubmitEdit';
+import { moneyText } from '@/text/money';
+import { InvoiceForm } from './InvoiceForm';
+
+const text = moneyText.editor;
+
+function DraftEditor({ invoice }: { invoice: Invoice }) {
+    const submitEdit = useSubmitEdit();
+    // The form stays open if someone else sends the draft meanwhile, so that nothing typed disappears.
+    const [initialInvoice] = useState(invoice);
+    if (initialInvoice.status !== 'draft') return <EmptyState icon="lock-closed-outline" title={text.notDraft} message={text.notDraftHint} />;
+    return (
+        <InvoiceForm
+            initialValues={initialInvoice}
+            onSubmit={async (values) => {
+                await submitEdit(invoiceUpdateEdit, { ...values, id: invoice.id });
+                goBack();
+            }}
+        />
+    );
+}
+
+export function InvoiceEditScreen({ id }: { id: string }) {
+    const read = useRecord(invoiceType, id);
+    const invoice = read.record;
+    return (
+        <Screen title={invoice ? text.editTitle(invoice.number) : moneyText.invoice.edit} subtitle={invoice?.clientName}>
+            <ReadState reads={[read]}>
+                {invoice ? <DraftEditor invoice={invoice} /> : <EmptyState icon="document-text-outline" title={moneyText.invoice.missing} />}
+            </ReadState>
+        </Screen>
+    );
+}
