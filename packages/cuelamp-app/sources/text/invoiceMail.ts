@@ -3,8 +3,10 @@ export const invoiceMailText = {
     send: { invoice: 'Send invoice', reminder: 'Send reminder' },
     sending: { invoice: 'Sending the invoice', reminder: 'Sending the reminder' },
     explanation: {
-        invoice: (balance: string) => `The client gets an email asking for ${balance}, with the invoice attached. A sent invoice can’t be edited.`,
-        reminder: (balance: string) => `The client gets an email asking for ${balance}, with the invoice attached. Replies go to the studio.`,
+        invoice: (balance: string) =>
+            `The client gets an email asking for ${balance}, with the invoice attached. A sent invoice can’t be edited.`,
+        reminder: (balance: string) =>
+            `The client gets an email asking for ${balance}, with the invoice attached. Replies go to the studio.`,
     },
     email: 'Client’s email',
     emailHint: 'A new address is saved with the client.',
@@ -18,8 +20,18 @@ export const invoiceMailText = {
     notEmailedYet: 'No email has reached the client yet',
 
     statuses: {
-        invoice: { sending: 'Invoice on its way', sent: 'Invoice sent', failed: 'Invoice not delivered', cancelled: 'Invoice not sent' },
-        reminder: { sending: 'Reminder on its way', sent: 'Reminder sent', failed: 'Reminder not delivered', cancelled: 'Reminder no longer needed' },
+        invoice: {
+            sending: 'Invoice on its way',
+            sent: 'Invoice sent',
+            failed: 'Invoice not delivered',
+            cancelled: 'Invoice not sent',
+        },
+        reminder: {
+            sending: 'Reminder on its way',
+            sent: 'Reminder sent',
+            failed: 'Reminder not delivered',
+            cancelled: 'Reminder no longer needed',
+        },
     },
     failureHint: 'The last email couldn’t be delivered. Check the client’s address and send it again.',
 };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineEdit } from '../edits/edit';
 import { dateSchema, idSchema, LIMITS, noteSchema } from '../fields';
-import { createRecord, updateRecord, updateRecordIfLatest } from '../records/changes';
+import { createRecord, updateRecordIfLatest } from '../records/changes';
 import { findRecords, getRecord } from '../records/reads';
 import { Refusal } from '../refusal';
 import { bookingType } from '../schedule/booking';
@@ -84,9 +84,10 @@ export const invoiceUpdateEdit = defineEdit({
         const invoice = yield* getRecord(invoiceType, id);
         if (invoice.status !== 'draft') throw new Refusal('invoice_not_draft', 'Only a draft can be edited.');
 
-        const edited = updateRecordIfLatest(invoiceType, invoice, patch, editedAt).after as Invoice;
+        const { lines = invoice.lines, taxPercent = invoice.taxPercent } = patch;
         // The totals are derived, so they take no part in last-write-wins.
-        const change = { ...updateRecord(invoiceType, edited, getTotalsWithinLimit(edited)), before: invoice };
+        const retotaledInvoice = { ...invoice, ...getTotalsWithinLimit({ lines, taxPercent }) };
+        const change = { ...updateRecordIfLatest(invoiceType, retotaledInvoice, patch, editedAt), before: invoice };
         return { changes: [change], summary: `Edit invoice ${invoice.number} for ${invoice.clientName}` };
     },
 });

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { idSchema, LIMITS, nameSchema } from '../fields';
+import { formatDuration } from '../time/formatting';
+import { MINUTE_MS } from '../time/instants';
 import { centsSchema } from './amounts';
 
 /** Six decimals price a third of an hour to the cent at any rate up to $10,000. */
@@ -74,4 +76,10 @@ export const invoiceLinesSchema = z
 
 export function toHourQuantity(minutes: number): number {
     return Number((minutes / 60).toFixed(QUANTITY_DECIMALS));
+}
+
+/** Returns "1h 20m" when the quantity of the line is the session time that it bills. */
+export function formatLineDuration({ quantity, sessionTime }: InvoiceLine): string | undefined {
+    if (!sessionTime || toHourQuantity(sessionTime.minutes) !== quantity) return undefined;
+    return formatDuration(sessionTime.minutes * MINUTE_MS);
 }

@@ -1,4 +1,12 @@
-import { canViewMoneyTotals, formatShortAmount, getInvoiceBalance, isInvoicePastDue, sumCents, type Invoice, type Session } from '@cuelamp/core';
+import {
+    canViewMoneyTotals,
+    formatShortAmount,
+    getInvoiceBalance,
+    isInvoicePastDue,
+    sumCents,
+    type Invoice,
+    type Session,
+} from '@cuelamp/core';
 import { ReadState } from '@/components/ReadState';
 import { Screen } from '@/components/Screen';
 import { useToday } from '@/hooks/useNow';

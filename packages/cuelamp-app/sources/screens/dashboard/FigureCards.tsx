@@ -43,7 +43,13 @@ export function FigureCard({ label, figure, isKnown, color, caption, onPress }: 
 }
 
 /** Two cards of equal width, stacked where a figure needs more than half of the row. */
-export function FigureCardPair({ title, children: [first, second] }: { title: string; children: [ReactNode, ReactNode] }) {
+export function FigureCardPair({
+    title,
+    children: [first, second],
+}: {
+    title: string;
+    children: [ReactNode, ReactNode];
+}) {
     return (
         <View>
             <SectionHeading title={title} />

@@ -1,4 +1,12 @@
-import { canViewMoneyTotals, formatAmount, formatDuration, getInvoiceBalance, isInvoiceOpen, sumCents, canReadInvoices } from '@cuelamp/core';
+import {
+    canViewMoneyTotals,
+    formatAmount,
+    formatDuration,
+    getInvoiceBalance,
+    isInvoiceOpen,
+    sumCents,
+    canReadInvoices,
+} from '@cuelamp/core';
 import { Row } from '@/components/Row';
 import { openScreen } from '@/navigation/navigate';
 import { useMembership } from '@/sync/WorkspaceProvider';
@@ -37,7 +45,10 @@ function BillingSummaryRow({ bookingId, onNavigate }: BookingBillingRowProps) {
             icon="document-text-outline"
             iconColor={unbilledDurationMs > 0 ? 'amber' : 'green'}
             title={text.title}
-            subtitle={joinDetails(isUnbilledTimeKnown && formatUnbilledTime(), balance > 0 && paymentsText.record.balance(formatAmount(balance)))}
+            subtitle={joinDetails(
+                isUnbilledTimeKnown && formatUnbilledTime(),
+                balance > 0 && paymentsText.record.balance(formatAmount(balance)),
+            )}
             onPress={openBilling}
         />
     );

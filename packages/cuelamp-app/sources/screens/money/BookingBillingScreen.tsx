@@ -40,7 +40,11 @@ export function BookingBillingScreen({ bookingId }: { bookingId: string }) {
                     <EmptyState icon="document-text-outline" title={clientName ? text.noInvoices : text.missing} />
                 )}
                 {canManage && clientName !== undefined && (
-                    <Button variant={hasUnbilledTime ? 'primary' : 'secondary'} label={text.createInvoice} onPress={() => openScreen('InvoiceCreate', { bookingId })} />
+                    <Button
+                        variant={hasUnbilledTime ? 'primary' : 'secondary'}
+                        label={text.createInvoice}
+                        onPress={() => openScreen('InvoiceCreate', { bookingId })}
+                    />
                 )}
             </ReadState>
         </Screen>

@@ -21,7 +21,7 @@ const DEFAULT_PAYMENT_TERM_DAYS = 14;
 export function InvoiceCreateScreen({ bookingId }: { bookingId: string }) {
     const submitEdit = useSubmitEdit();
     const today = useToday();
-    const isOffline = useConnectionState() === 'offline';
+    const isOffline = useConnectionState().status === 'offline';
     // One id for every attempt, so that retrying after a lost response cannot create a second invoice.
     const [id] = useState(createId);
     const { reads, clientName, isUnbilledTimeKnown, unbilledLines } = useBookingBilling(bookingId);
@@ -29,7 +29,14 @@ export function InvoiceCreateScreen({ bookingId }: { bookingId: string }) {
 
     function renderContent() {
         if (!isUnbilledTimeKnown || !latestInvoices.isComplete) {
-            if (isOffline) return <EmptyState icon="cloud-offline-outline" title={commonText.needsInternet} message={moneyText.editor.offlineHint} />;
+            if (isOffline)
+                return (
+                    <EmptyState
+                        icon="cloud-offline-outline"
+                        title={commonText.needsInternet}
+                        message={moneyText.editor.offlineHint}
+                    />
+                );
             return (
                 <ReadState reads={[...reads, latestInvoices]}>
                     <Spinner />

@@ -14,13 +14,20 @@ const text = moneyText.editor;
 function DraftEditor({ invoice }: { invoice: Invoice }) {
     const submitEdit = useSubmitEdit();
     // The form stays open if someone else sends the draft meanwhile, so that nothing typed disappears.
-    const [initialInvoice] = useState(invoice);
-    if (initialInvoice.status !== 'draft') return <EmptyState icon="lock-closed-outline" title={text.notDraft} message={text.notDraftHint} />;
+    // Parsing puts the keys of each line in the order of the form's output, for the comparison below.
+    const [initialInvoice] = useState(() => invoiceType.schema.parse(invoice));
+    if (initialInvoice.status !== 'draft')
+        return <EmptyState icon="lock-closed-outline" title={text.notDraft} message={text.notDraftHint} />;
     return (
         <InvoiceForm
             initialValues={initialInvoice}
             onSubmit={async (values) => {
-                await submitEdit(invoiceUpdateEdit, { ...values, id: invoice.id });
+                // Unchanged fields are left out, so that they keep what someone else changed meanwhile.
+                const changedEntries = Object.entries(values).filter(
+                    ([field, value]) =>
+                        JSON.stringify(value) !== JSON.stringify(initialInvoice[field as keyof Invoice]),
+                );
+                await submitEdit(invoiceUpdateEdit, { ...Object.fromEntries(changedEntries), id: invoice.id });
                 goBack();
             }}
         />
@@ -31,9 +38,16 @@ export function InvoiceEditScreen({ id }: { id: string }) {
     const read = useRecord(invoiceType, id);
     const invoice = read.record;
     return (
-        <Screen title={invoice ? text.editTitle(invoice.number) : moneyText.invoice.edit} subtitle={invoice?.clientName}>
+        <Screen
+            title={invoice ? text.editTitle(invoice.number) : moneyText.invoice.edit}
+            subtitle={invoice?.clientName}
+        >
             <ReadState reads={[read]}>
-                {invoice ? <DraftEditor invoice={invoice} /> : <EmptyState icon="document-text-outline" title={moneyText.invoice.missing} />}
+                {invoice ? (
+                    <DraftEditor invoice={invoice} />
+                ) : (
+                    <EmptyState icon="document-text-outline" title={moneyText.invoice.missing} />
+                )}
             </ReadState>
         </Screen>
     );

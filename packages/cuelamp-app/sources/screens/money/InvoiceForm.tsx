@@ -14,7 +14,12 @@ import { InvoiceTotalRows } from './InvoiceLineRows';
 import { InvoiceLinesEditor } from './InvoiceLinesEditor';
 
 const text = moneyText.editor;
-const formSchema = z.object({ lines: invoiceLinesSchema, dueDate: dateSchema, taxPercent: taxPercentTextSchema, note: noteSchema });
+const formSchema = z.object({
+    lines: invoiceLinesSchema,
+    dueDate: dateSchema,
+    taxPercent: taxPercentTextSchema,
+    note: noteSchema,
+});
 type InvoiceValues = z.output<typeof formSchema>;
 
 interface InvoiceFormProps {
@@ -36,13 +41,30 @@ export function InvoiceForm({ initialValues, onSubmit }: InvoiceFormProps) {
 
     return (
         <>
-            <InvoiceLinesEditor lines={linesField.value} error={linesState.error?.message} onChange={linesField.onChange} />
+            <InvoiceLinesEditor
+                lines={linesField.value}
+                error={linesState.error?.message}
+                onChange={linesField.onChange}
+            />
             <Section isPadded title={text.terms}>
                 <FieldPair>
                     <DateTimeField control={control} name="dueDate" label={text.dueDate} mode="date" />
-                    <TextField control={control} name="taxPercent" label={text.taxPercent} placeholder={text.noTax} inputMode="decimal" selectTextOnFocus />
+                    <TextField
+                        control={control}
+                        name="taxPercent"
+                        label={text.taxPercent}
+                        placeholder={text.noTax}
+                        inputMode="decimal"
+                        selectTextOnFocus
+                    />
                 </FieldPair>
-                <TextField control={control} name="note" label={text.note} placeholder={text.notePlaceholder} multiline />
+                <TextField
+                    control={control}
+                    name="note"
+                    label={text.note}
+                    placeholder={text.notePlaceholder}
+                    multiline
+                />
             </Section>
             <Section>
                 <InvoiceTotalRows totals={getInvoiceTotals(linesField.value, taxPercent)} taxPercent={taxPercent} />

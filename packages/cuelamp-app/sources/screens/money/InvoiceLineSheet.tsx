@@ -36,10 +36,26 @@ export function InvoiceLineSheet({ line, onSave, onRemove, onClose }: InvoiceLin
     return (
         <Sheet title={line ? text.editLine : text.addLine} isDirty={isDirty} onClose={onClose}>
             <Section isPadded>
-                <TextField control={control} name="description" label={text.description} placeholder={text.descriptionPlaceholder} />
+                <TextField
+                    control={control}
+                    name="description"
+                    label={text.description}
+                    placeholder={text.descriptionPlaceholder}
+                />
                 <FieldPair>
-                    <TextField control={control} name="quantity" label={isSessionLine ? text.hours : text.quantity} inputMode="decimal" selectTextOnFocus />
-                    <AmountField control={control} name="unitPrice" label={isSessionLine ? text.hourlyRate : text.unitPrice} onSubmitEditing={submit} />
+                    <TextField
+                        control={control}
+                        name="quantity"
+                        label={isSessionLine ? text.hours : text.quantity}
+                        inputMode="decimal"
+                        selectTextOnFocus
+                    />
+                    <AmountField
+                        control={control}
+                        name="unitPrice"
+                        label={isSessionLine ? text.hourlyRate : text.unitPrice}
+                        onSubmitEditing={submit}
+                    />
                 </FieldPair>
             </Section>
             {line && (

@@ -28,24 +28,44 @@ export function InvoiceLinesEditor({ lines, error, onChange }: InvoiceLinesEdito
     }
 
     const [removeEditedLine] = useAction(async () => {
-        if (!(await requestConfirmation({ title: text.removeLineTitle, confirmLabel: text.removeLineConfirm, isDestructive: true }))) return;
+        if (
+            !(await requestConfirmation({
+                title: text.removeLineTitle,
+                confirmLabel: text.removeLineConfirm,
+                isDestructive: true,
+            }))
+        )
+            return;
         onChange(lines.filter((_, index) => index !== editedIndex));
         closeSheet();
     });
 
     return (
         <>
-            <Section title={text.lines} footer={lines.some(({ unitPrice }) => unitPrice === 0) ? text.unpricedLine : undefined}>
+            <Section
+                title={text.lines}
+                footer={lines.some(({ unitPrice }) => unitPrice === 0) ? text.unpricedLine : undefined}
+            >
                 {lines.map((line, index) => (
                     <InvoiceLineRow key={index} line={line} onPress={() => setEditedIndex(index)} />
                 ))}
                 {lines.length < LIMITS.linesPerInvoice && (
-                    <Row icon="add-circle-outline" title={text.addLine} titleColor="blue" onPress={() => setEditedIndex(lines.length)} />
+                    <Row
+                        icon="add-circle-outline"
+                        title={text.addLine}
+                        titleColor="blue"
+                        onPress={() => setEditedIndex(lines.length)}
+                    />
                 )}
             </Section>
             <Callout message={error} />
             {editedIndex !== undefined && (
-                <InvoiceLineSheet line={lines[editedIndex]} onSave={(line) => saveLine(editedIndex, line)} onRemove={removeEditedLine} onClose={closeSheet} />
+                <InvoiceLineSheet
+                    line={lines[editedIndex]}
+                    onSave={(line) => saveLine(editedIndex, line)}
+                    onRemove={removeEditedLine}
+                    onClose={closeSheet}
+                />
             )}
         </>
     );

@@ -1,4 +1,15 @@
-import { canCollectPayments, canManageInvoices, findReminderRestriction, formatAmount, getInvoiceBalance, isInvoiceOpen, isInvoiceSendable, memberList, type Invoice, type InvoiceMail } from '@cuelamp/core';
+import {
+    canCollectPayments,
+    canManageInvoices,
+    findReminderRestriction,
+    formatAmount,
+    getInvoiceBalance,
+    isInvoiceOpen,
+    isInvoiceSendable,
+    memberList,
+    type Invoice,
+    type InvoiceMail,
+} from '@cuelamp/core';
 import { useState } from 'react';
 import { Row, type RowProps } from '@/components/Row';
 import { Section } from '@/components/Section';
@@ -23,19 +34,29 @@ const STATUS_APPEARANCES: Record<InvoiceMail['status'], Pick<RowProps, 'icon' | 
 function ReminderRow({ invoice, onPress }: { invoice: Invoice; onPress(): void }) {
     const time = useStudioTime();
     const { formatDayAndTime } = useTimeFormat();
-    const isOffline = useConnectionState() === 'offline';
+    const isOffline = useConnectionState().status === 'offline';
 
     function findUnavailableReason(): string | undefined {
         const restriction = findReminderRestriction(invoice, time);
-        if (restriction?.reason === 'part_paid') return text.availableAfterDue(formatShortDate(restriction.graceEndDate, time.today));
+        if (restriction?.reason === 'part_paid')
+            return text.availableAfterDue(formatShortDate(restriction.graceEndDate, time.today));
         if (restriction?.reason === 'too_soon') return text.availableAgain(formatDayAndTime(restriction.availableAt));
         return isOffline ? commonText.needsInternet : undefined;
     }
 
     const unavailableReason = findUnavailableReason();
-    if (unavailableReason) return <Row icon="mail-outline" title={text.send.reminder} titleColor="secondary" subtitle={unavailableReason} />;
+    if (unavailableReason)
+        return (
+            <Row icon="mail-outline" title={text.send.reminder} titleColor="secondary" subtitle={unavailableReason} />
+        );
     return (
-        <Row icon="mail-outline" iconColor="blue" title={text.send.reminder} subtitle={text.reminderAvailable(formatAmount(getInvoiceBalance(invoice)))} onPress={onPress} />
+        <Row
+            icon="mail-outline"
+            iconColor="blue"
+            title={text.send.reminder}
+            subtitle={text.reminderAvailable(formatAmount(getInvoiceBalance(invoice)))}
+            onPress={onPress}
+        />
     );
 }
 
@@ -52,21 +73,36 @@ export function InvoiceMailSection({ invoice }: { invoice: Invoice }) {
     if (!canRemind && !lastMail) return null;
     return (
         <>
-            <Section title={text.heading} footer={canRemind && lastMail?.status === 'failed' ? text.failureHint : lastMail && zoneNote}>
+            <Section
+                title={text.heading}
+                footer={canRemind && lastMail?.status === 'failed' ? text.failureHint : lastMail && zoneNote}
+            >
                 {canRemind && <ReminderRow invoice={invoice} onPress={() => setSheetKind('reminder')} />}
                 {canSendInvoice && (
-                    <Row icon="paper-plane-outline" iconColor="blue" title={text.send.invoice} subtitle={text.notEmailedYet} onPress={() => setSheetKind('invoice')} />
+                    <Row
+                        icon="paper-plane-outline"
+                        iconColor="blue"
+                        title={text.send.invoice}
+                        subtitle={text.notEmailedYet}
+                        onPress={() => setSheetKind('invoice')}
+                    />
                 )}
                 {[...invoice.mails].reverse().map((mail) => (
                     <Row
                         key={mail.id}
                         {...STATUS_APPEARANCES[mail.status]}
                         title={text.statuses[mail.kind][mail.status]}
-                        subtitle={joinDetails(formatDayAndTime(mail.requestedAt), members.get(mail.requestedBy)?.displayName, mail.recipient)}
+                        subtitle={joinDetails(
+                            formatDayAndTime(mail.requestedAt),
+                            members.get(mail.requestedBy)?.displayName,
+                            mail.recipient,
+                        )}
                     />
                 ))}
             </Section>
-            {sheetKind && <InvoiceMailSheet kind={sheetKind} invoice={invoice} onClose={() => setSheetKind(undefined)} />}
+            {sheetKind && (
+                <InvoiceMailSheet kind={sheetKind} invoice={invoice} onClose={() => setSheetKind(undefined)} />
+            )}
         </>
     );
 }

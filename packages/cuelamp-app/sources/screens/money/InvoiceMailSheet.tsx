@@ -1,4 +1,15 @@
-import { clientType, emailSchema, formatAmount, getInvoiceBalance, invoiceRemindEdit, invoiceSendEdit, MISSING_EMAIL_CODE, Refusal, type Invoice, type InvoiceMail } from '@cuelamp/core';
+import {
+    clientType,
+    emailSchema,
+    formatAmount,
+    getInvoiceBalance,
+    invoiceRemindEdit,
+    invoiceSendEdit,
+    MISSING_EMAIL_CODE,
+    Refusal,
+    type Invoice,
+    type InvoiceMail,
+} from '@cuelamp/core';
 import { useEffect, useState } from 'react';
 import { z } from 'zod';
 import { AppText } from '@/components/AppText';
@@ -36,7 +47,10 @@ export function InvoiceMailSheet({ kind, invoice, onClose }: InvoiceMailSheetPro
     const [isEmailMissing, setIsEmailMissing] = useState(false);
     const hasEmailField = client !== undefined || isEmailMissing;
 
-    const { control, reset, submit, isSubmitting, isDirty, formError } = useSubmitForm<{ email: string }, { email?: string }>({
+    const { control, reset, submit, isSubmitting, isDirty, formError } = useSubmitForm<
+        { email: string },
+        { email?: string }
+    >({
         schema: hasEmailField ? emailFormSchema : savedEmailFormSchema,
         defaultValues: { email: savedEmail },
         async onSubmit({ email }) {
@@ -61,16 +75,35 @@ export function InvoiceMailSheet({ kind, invoice, onClose }: InvoiceMailSheetPro
     });
 
     return (
-        <Sheet title={text.send[kind]} subtitle={joinDetails(invoice.clientName, moneyText.invoiceTitle(invoice.number))} isDirty={isDirty} onClose={onClose}>
+        <Sheet
+            title={text.send[kind]}
+            subtitle={joinDetails(invoice.clientName, moneyText.invoiceTitle(invoice.number))}
+            isDirty={isDirty}
+            onClose={onClose}
+        >
             <Section isPadded>
                 <AppText>{text.explanation[kind](formatAmount(getInvoiceBalance(invoice)))}</AppText>
-                {hasEmailField && <EmailField control={control} name="email" label={text.email} hint={text.emailHint} onSubmitEditing={submit} />}
+                {hasEmailField && (
+                    <EmailField
+                        control={control}
+                        name="email"
+                        label={text.email}
+                        hint={text.emailHint}
+                        onSubmitEditing={submit}
+                    />
+                )}
             </Section>
             <Callout message={formError} />
             <Stack gap="sm">
                 <Button label={text.submit} isBusy={isSubmitting} isInert={isMarkingSent} onPress={submit} />
                 {invoice.status === 'draft' && (
-                    <Button variant="secondary" label={text.markSent} isBusy={isMarkingSent} isInert={isSubmitting} onPress={markSent} />
+                    <Button
+                        variant="secondary"
+                        label={text.markSent}
+                        isBusy={isMarkingSent}
+                        isInert={isSubmitting}
+                        onPress={markSent}
+                    />
                 )}
             </Stack>
         </Sheet>

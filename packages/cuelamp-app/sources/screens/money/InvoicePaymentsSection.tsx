@@ -41,7 +41,9 @@ export function InvoicePaymentsSection({ invoiceId }: { invoiceId: string }) {
                     />
                 ))}
             </Section>
-            {selectedPayment && <PaymentReverseSheet payment={selectedPayment} onClose={() => setSelectedPayment(undefined)} />}
+            {selectedPayment && (
+                <PaymentReverseSheet payment={selectedPayment} onClose={() => setSelectedPayment(undefined)} />
+            )}
         </>
     );
 }

@@ -13,7 +13,9 @@ import { useStudioTime } from './useStudioTime';
 export function InvoiceRow({ invoice, isPending }: { invoice: Invoice; isPending: boolean }) {
     const time = useStudioTime();
     const isOpen = isInvoiceOpen(invoice);
-    const dateText = isOpen ? formatDueDate(invoice, time.today) : invoice.issueDate && formatShortDate(invoice.issueDate, time.today);
+    const dateText = isOpen
+        ? formatDueDate(invoice, time.today)
+        : invoice.issueDate && formatShortDate(invoice.issueDate, time.today);
     return (
         <Row
             title={invoice.clientName}

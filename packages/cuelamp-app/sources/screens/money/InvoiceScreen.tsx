@@ -1,4 +1,11 @@
-import { canManageInvoices, getInvoiceFileName, invoicePdfDownload, invoiceType, invoiceVoidEdit, type Invoice } from '@cuelamp/core';
+import {
+    canManageInvoices,
+    getInvoiceFileName,
+    invoicePdfDownload,
+    invoiceType,
+    invoiceVoidEdit,
+    type Invoice,
+} from '@cuelamp/core';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { requestConfirmation } from '@/components/overlays/dialogs';
@@ -22,7 +29,9 @@ const text = moneyText.invoice;
 
 function ShareButton({ invoice }: { invoice: Invoice }) {
     const shareDownload = useShareDownload();
-    const [sharePdf, isSharing] = useAction(() => shareDownload(invoicePdfDownload, { id: invoice.id }, getInvoiceFileName(invoice)));
+    const [sharePdf, isSharing] = useAction(() =>
+        shareDownload(invoicePdfDownload, { id: invoice.id }, getInvoiceFileName(invoice)),
+    );
     return <IconButton icon="share-outline" label={text.share} isBusy={isSharing} onPress={sharePdf} />;
 }
 
@@ -31,14 +40,26 @@ function ManagementSection({ invoice }: { invoice: Invoice }) {
     const submitEdit = useSubmitEdit();
     const canManage = canManageInvoices(useMembership());
     const [voidInvoice] = useAction(async () => {
-        const isConfirmed = await requestConfirmation({ title: text.voidTitle(number), message: text.voidMessage, confirmLabel: text.voidConfirm, isDestructive: true });
+        const isConfirmed = await requestConfirmation({
+            title: text.voidTitle(number),
+            message: text.voidMessage,
+            confirmLabel: text.voidConfirm,
+            isDestructive: true,
+        });
         if (isConfirmed) await submitEdit(invoiceVoidEdit, { id });
     });
 
     if (!canManage || status === 'void' || paid > 0) return null;
     return (
         <Section>
-            {status === 'draft' && <Row icon="create-outline" iconColor="blue" title={text.edit} onPress={() => openScreen('InvoiceEdit', { id })} />}
+            {status === 'draft' && (
+                <Row
+                    icon="create-outline"
+                    iconColor="blue"
+                    title={text.edit}
+                    onPress={() => openScreen('InvoiceEdit', { id })}
+                />
+            )}
             <Row icon="ban-outline" title={text.void} titleColor="red" onPress={voidInvoice} />
         </Section>
     );

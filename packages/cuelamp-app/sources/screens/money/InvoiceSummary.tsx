@@ -1,4 +1,12 @@
-import { canCollectPayments, canManageInvoices, formatAmount, getInvoiceBalance, getInvoiceStatus, isInvoiceOpen, type Invoice } from '@cuelamp/core';
+import {
+    canCollectPayments,
+    canManageInvoices,
+    formatAmount,
+    getInvoiceBalance,
+    getInvoiceStatus,
+    isInvoiceOpen,
+    type Invoice,
+} from '@cuelamp/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -44,11 +52,17 @@ export function InvoiceSummary({ invoice, isPending }: { invoice: Invoice; isPen
                     <AppText variant="strong" style={styles.clientName}>
                         {invoice.clientName}
                     </AppText>
-                    {isPending && <Icon name="cloud-upload-outline" size={18} color="amber" label={commonText.waitingToSync} />}
+                    {isPending && (
+                        <Icon name="cloud-upload-outline" size={18} color="amber" label={commonText.waitingToSync} />
+                    )}
                     <InvoiceStatusBadge status={getInvoiceStatus(invoice, time)} />
                 </Inline>
                 <View>
-                    <AppText variant="hero" color={invoice.status === 'void' ? 'secondary' : 'text'} maxFontSizeMultiplier={1.3}>
+                    <AppText
+                        variant="hero"
+                        color={invoice.status === 'void' ? 'secondary' : 'text'}
+                        maxFontSizeMultiplier={1.3}
+                    >
                         {formatAmount(isOpen ? getInvoiceBalance(invoice) : invoice.total)}
                     </AppText>
                     <AppText variant="detail" color="secondary">
@@ -56,7 +70,9 @@ export function InvoiceSummary({ invoice, isPending }: { invoice: Invoice; isPen
                     </AppText>
                 </View>
                 {invoice.paid > 0 && <ProgressBar value={invoice.paid} total={invoice.total} label={text.paidShare} />}
-                {isOpen && canCollectPayments(membership) && <Button label={paymentsText.record.title} onPress={() => setOpenSheet('payment')} />}
+                {isOpen && canCollectPayments(membership) && (
+                    <Button label={paymentsText.record.title} onPress={() => setOpenSheet('payment')} />
+                )}
                 {invoice.status === 'draft' && canManageInvoices(membership) && (
                     <Button label={invoiceMailText.send.invoice} onPress={() => setOpenSheet('send')} />
                 )}

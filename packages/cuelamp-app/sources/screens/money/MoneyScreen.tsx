@@ -1,4 +1,11 @@
-import { canManageInvoices, canViewMoneyTotals, formatAmount, getInvoiceBalance, sumCents, type Invoice } from '@cuelamp/core';
+import {
+    canManageInvoices,
+    canViewMoneyTotals,
+    formatAmount,
+    getInvoiceBalance,
+    sumCents,
+    type Invoice,
+} from '@cuelamp/core';
 import { useState } from 'react';
 import { ChipGroup } from '@/components/ChipGroup';
 import { EmptyState } from '@/components/EmptyState';
@@ -27,7 +34,12 @@ function buildSection(filter: InvoiceFilter, items: Invoice[], showsTotals: bool
         return { key: filter, items, title: filter === 'paid' && !showsTotals ? text.recentlyPaid : undefined };
     }
     const balance = sumCents(items.map(getInvoiceBalance));
-    return { key: filter, items, title: moneyText.invoiceCount(items.length), accessory: showsTotals ? text.balance(formatAmount(balance)) : undefined };
+    return {
+        key: filter,
+        items,
+        title: moneyText.invoiceCount(items.length),
+        accessory: showsTotals ? text.balance(formatAmount(balance)) : undefined,
+    };
 }
 
 function NoInvoices({ filter, isSearching }: { filter: InvoiceFilter; isSearching: boolean }) {
@@ -58,7 +70,11 @@ export function MoneyScreen({ filter: filterParam }: { filter?: string }) {
     return (
         <ListScreen
             title={moneyText.title}
-            actions={canManageInvoices(membership) && <IconButton icon="add" label={moneyText.newInvoice} onPress={startInvoice} />}
+            actions={
+                canManageInvoices(membership) && (
+                    <IconButton icon="add" label={moneyText.newInvoice} onPress={startInvoice} />
+                )
+            }
             toolbar={
                 <>
                     <SearchField label={moneyText.search} value={searchText} onChange={setSearchText} />

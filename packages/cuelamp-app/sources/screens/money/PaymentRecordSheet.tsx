@@ -1,4 +1,14 @@
-import { amountTextSchema, formatAmount, formatDate, formatDecimalAmount, getInvoiceBalance, PAYMENT_METHODS, paymentRecordEdit, positiveCentsSchema, type Invoice } from '@cuelamp/core';
+import {
+    amountTextSchema,
+    formatAmount,
+    formatDate,
+    formatDecimalAmount,
+    getInvoiceBalance,
+    PAYMENT_METHODS,
+    paymentRecordEdit,
+    positiveCentsSchema,
+    type Invoice,
+} from '@cuelamp/core';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { ChoiceField } from '@/components/forms/ChoiceField';
@@ -23,7 +33,11 @@ const formSchema = paymentRecordEdit.input
     .extend({ amount: amountTextSchema.pipe(positiveCentsSchema) });
 
 function confirmFutureDate(date: string): Promise<boolean> {
-    return requestConfirmation({ title: text.futureTitle, message: text.futureMessage(formatDate(date, 'withYear')), confirmLabel: text.futureConfirm });
+    return requestConfirmation({
+        title: text.futureTitle,
+        message: text.futureMessage(formatDate(date, 'withYear')),
+        confirmLabel: text.futureConfirm,
+    });
 }
 
 export function PaymentRecordSheet({ invoice, onClose }: { invoice: Invoice; onClose(): void }) {
@@ -42,12 +56,28 @@ export function PaymentRecordSheet({ invoice, onClose }: { invoice: Invoice; onC
     });
 
     return (
-        <Sheet title={text.title} subtitle={joinDetails(invoice.clientName, moneyText.invoiceTitle(invoice.number))} isDirty={isDirty} onClose={onClose}>
+        <Sheet
+            title={text.title}
+            subtitle={joinDetails(invoice.clientName, moneyText.invoiceTitle(invoice.number))}
+            isDirty={isDirty}
+            onClose={onClose}
+        >
             <Section isPadded>
-                <AmountField control={control} name="amount" label={text.amount} hint={text.balance(formatAmount(balance))} />
+                <AmountField
+                    control={control}
+                    name="amount"
+                    label={text.amount}
+                    hint={text.balance(formatAmount(balance))}
+                />
                 <ChoiceField control={control} name="method" label={text.method} options={METHOD_OPTIONS} />
                 <DateTimeField control={control} name="date" label={text.date} mode="date" />
-                <TextField control={control} name="note" label={text.note} placeholder={text.notePlaceholder} onSubmitEditing={submit} />
+                <TextField
+                    control={control}
+                    name="note"
+                    label={text.note}
+                    placeholder={text.notePlaceholder}
+                    onSubmitEditing={submit}
+                />
             </Section>
             <Callout message={formError} />
             <Button label={text.submit} isBusy={isSubmitting} onPress={submit} />

@@ -24,7 +24,11 @@ export function PaymentReverseSheet({ payment, onClose }: { payment: Payment; on
             showToast(text.done);
         },
     });
-    const subtitle = joinDetails(formatAmount(payment.amount), paymentsText.methods[payment.method], formatDate(payment.date, 'withYear'));
+    const subtitle = joinDetails(
+        formatAmount(payment.amount),
+        paymentsText.methods[payment.method],
+        formatDate(payment.date, 'withYear'),
+    );
 
     return (
         <Sheet title={text.title} subtitle={subtitle} isDirty={isDirty} onClose={onClose}>

@@ -25,7 +25,12 @@ export function PaymentRow({ payment, ...rowProps }: PaymentRowProps) {
             icon={METHOD_ICONS[payment.method]}
             iconColor={isReversed ? 'secondary' : 'blue'}
             trailing={
-                <AppText variant="mono" align="right" color={isReversed ? 'secondary' : 'green'} style={styles.amount(isReversed)}>
+                <AppText
+                    variant="mono"
+                    align="right"
+                    color={isReversed ? 'secondary' : 'green'}
+                    style={styles.amount(isReversed)}
+                >
                     {formatAmount(payment.amount)}
                 </AppText>
             }
@@ -34,5 +39,9 @@ export function PaymentRow({ payment, ...rowProps }: PaymentRowProps) {
 }
 
 const styles = StyleSheet.create({
-    amount: (isReversed: boolean) => ({ flexShrink: 0, maxWidth: '50%', textDecorationLine: isReversed ? 'line-through' : 'none' }),
+    amount: (isReversed: boolean) => ({
+        flexShrink: 0,
+        maxWidth: '50%',
+        textDecorationLine: isReversed ? 'line-through' : 'none',
+    }),
 });

@@ -57,7 +57,11 @@ export function PaymentsScreen(params: Partial<PaymentPeriod>) {
                 <PaymentRow
                     payment={payment}
                     title={payment.clientName}
-                    subtitle={joinDetails(`#${payment.invoiceNumber}`, paymentsText.methods[payment.method], payment.reversedAt && paymentsText.reversed)}
+                    subtitle={joinDetails(
+                        `#${payment.invoiceNumber}`,
+                        paymentsText.methods[payment.method],
+                        payment.reversedAt && paymentsText.reversed,
+                    )}
                     isPending={payments.isPending(payment.id)}
                     onPress={() => openScreen('Invoice', { id: payment.invoiceId })}
                 />

@@ -20,7 +20,9 @@ export function UnbilledBookingsScreen() {
     const [searchText, setSearchText] = useState('');
     const search = searchText.trim();
     const read = useEndpoint(unbilledBookingsEndpoint, {});
-    const bookings = (read.data?.items ?? []).filter((booking) => matchesFilter(booking, { clientName: { contains: search } }));
+    const bookings = (read.data?.items ?? []).filter((booking) =>
+        matchesFilter(booking, { clientName: { contains: search } }),
+    );
 
     return (
         <ListScreen
@@ -43,7 +45,11 @@ export function UnbilledBookingsScreen() {
             )}
             empty={
                 <ReadState reads={[read]}>
-                    <EmptyState icon="calendar-outline" title={search ? text.noMatch : text.nothingToBill} message={text.pickerHint} />
+                    <EmptyState
+                        icon="calendar-outline"
+                        title={search ? text.noMatch : text.nothingToBill}
+                        message={text.pickerHint}
+                    />
                 </ReadState>
             }
         />

@@ -1,4 +1,12 @@
-import { buildSessionLine, canViewMoneyTotals, invoiceList, listUnbilledTime, MINUTE_MS, roomList, sessionList } from '@cuelamp/core';
+import {
+    buildSessionLine,
+    canViewMoneyTotals,
+    invoiceList,
+    listUnbilledTime,
+    MINUTE_MS,
+    roomList,
+    sessionList,
+} from '@cuelamp/core';
 import { useRecords } from '@/sync/useRecords';
 import { useMembership } from '@/sync/WorkspaceProvider';
 

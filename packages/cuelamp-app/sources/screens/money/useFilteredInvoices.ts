@@ -1,4 +1,11 @@
-import { buildInvoiceSearchFilter, getInvoiceStatus, invoiceList, isInvoicePastDue, matchesFilter, type Invoice } from '@cuelamp/core';
+import {
+    buildInvoiceSearchFilter,
+    getInvoiceStatus,
+    invoiceList,
+    isInvoicePastDue,
+    matchesFilter,
+    type Invoice,
+} from '@cuelamp/core';
 import { useRecords, type RecordsResult } from '@/sync/useRecords';
 import { useOpenInvoices } from './openInvoices';
 import { useStudioTime } from './useStudioTime';
@@ -28,5 +35,8 @@ export function useFilteredInvoices(filter: InvoiceFilter, search: string): Reco
         return filter === 'unpaid' || getInvoiceStatus(invoice, time) === filter;
     }
     const searchFilter = buildInvoiceSearchFilter(search);
-    return { ...openInvoices, items: openInvoices.items.filter((invoice) => matchesFilter(invoice, searchFilter) && matchesStatus(invoice)) };
+    return {
+        ...openInvoices,
+        items: openInvoices.items.filter((invoice) => matchesFilter(invoice, searchFilter) && matchesStatus(invoice)),
+    };
 }

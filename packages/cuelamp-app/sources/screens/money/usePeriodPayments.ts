@@ -1,4 +1,12 @@
-import { countDaysBetween, getMonthEndDate, getMonthStartDate, paymentList, paymentTotalsEndpoint, sumCents, sumReceivedPayments } from '@cuelamp/core';
+import {
+    countDaysBetween,
+    getMonthEndDate,
+    getMonthStartDate,
+    paymentList,
+    paymentTotalsEndpoint,
+    sumCents,
+    sumReceivedPayments,
+} from '@cuelamp/core';
 import { useEndpoint } from '@/sync/useEndpoint';
 import { useRecords } from '@/sync/useRecords';
 
