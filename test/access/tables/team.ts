@@ -13,6 +13,13 @@ export const table: AccessTable = {
         'GET invitations': OWNER_AND_MANAGER,
         'GET invitations/{id}': OWNER_AND_MANAGER,
         'POST invitations': OWNER_AND_MANAGER,
+        'POST invitations/{id}/resend': OWNER_AND_MANAGER,
+        'DELETE invitations/{id}': OWNER_AND_MANAGER,
+        'PATCH members/{id}': OWNER_AND_MANAGER,
+        'POST members/{id}/transfer-ownership': ['owner'],
+        'PATCH role-permissions': ['owner'],
+        'DELETE role-permissions': ['owner'],
+        'PATCH workspace-profiles/{id}': ['owner'],
     },
     liveEvents: { 'workspace-profiles': EVERY_ROLE, members: EVERY_ROLE, invitations: OWNER_AND_MANAGER },
 };

@@ -21,7 +21,12 @@ export const tokenRequestSchema = z.object({
 });
 export type TokenRequest = z.infer<typeof tokenRequestSchema>;
 
-export const signInResultSchema = z.object({ token: z.string().optional(), user: userSchema });
+export const signInResultSchema = z.object({
+    token: z.string().optional(),
+    user: userSchema,
+    /** The workspace that the user joined with this request. */
+    workspaceId: idSchema.optional(),
+});
 export type SignInResult = z.infer<typeof signInResultSchema>;
 
 export const signInEndpoint = defineEndpoint({
@@ -38,12 +43,4 @@ export const signOutEndpoint = defineEndpoint({
     path: 'auth/sign-out',
     input: z.object({}),
     output: z.object({}),
-});
-
-export const invitationAcceptEndpoint = defineEndpoint({
-    title: 'Accept an invitation',
-    method: 'POST',
-    path: 'auth/accept-invitation',
-    input: tokenRequestSchema.extend({ code: mailedCodeSchema, name: nameSchema, password: newPasswordSchema }),
-    output: signInResultSchema.extend({ workspaceId: idSchema }),
 });

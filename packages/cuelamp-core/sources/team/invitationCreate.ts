@@ -4,9 +4,9 @@ import { emailSchema } from '../fields';
 import { deriveId } from '../ids';
 import { createRecord, deleteRecord } from '../records/changes';
 import { findRecords } from '../records/reads';
-import { createForbiddenRefusal } from '../refusal';
+import { assertCanInvite, assertCanManageRole } from './grants';
 import { getInvitationExpiry, invitationType } from './invitation';
-import { isOwner, isOwnerOrManager, ROLE_LABELS, roleSchema } from './permissions';
+import { isOwnerOrManager, ROLE_LABELS, roleSchema } from './permissions';
 
 export const invitationCreateEdit = defineEdit({
     name: 'invitation.create',
@@ -16,11 +16,11 @@ export const invitationCreateEdit = defineEdit({
     input: z.object({ email: emailSchema, role: roleSchema }),
     isAllowed: isOwnerOrManager,
     requiresConnection: true,
-    *decide({ email, role }, { actor, editId, now }) {
+    *decide({ email, role }, context) {
+        const { actor, editId, now } = context;
+        yield* assertCanInvite(context, role);
         const replacedInvitations = yield* findRecords(invitationType, { email });
-        if (!isOwner(actor) && [{ role }, ...replacedInvitations].some(isOwnerOrManager)) {
-            throw createForbiddenRefusal('Only an owner can invite managers and owners.');
-        }
+        for (const invitation of replacedInvitations) assertCanManageRole(actor, invitation.role);
         const id = deriveId('invitation', actor.memberId, editId);
         return {
             changes: [

@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { defineWorkspaceEndpoint } from '../api/endpoint';
 import { idSchema, nameSchema } from '../fields';
 import { defineList } from '../records/list';
 import { baseRecordSchema, defineRecordType } from '../records/recordType';
-import { permissionSchema, roleSchema, type Actor } from './permissions';
+import { isOwnerOrManager, permissionSchema, roleSchema, type Actor } from './permissions';
 
 const memberSchema = baseRecordSchema.extend({
     /** Null after the user deleted their account. */
@@ -28,6 +29,17 @@ export const memberList = defineList({
     recordType: memberType,
     params: z.object({}),
     buildQuery: () => ({ where: {}, orderBy: { field: 'displayName', direction: 'asc' } }),
+});
+
+/** The email is not a field of the member record, which every member reads. */
+export const memberContactEndpoint = defineWorkspaceEndpoint({
+    title: 'Read the email of a team member',
+    method: 'GET',
+    path: 'members/:id/contact',
+    input: z.object({ id: idSchema }),
+    output: z.object({ email: z.string().nullable() }),
+    isAllowed: isOwnerOrManager,
+    dependsOn: [memberType],
 });
 
 export function toActor({ id, role, permissions }: Member): Actor {

@@ -6,7 +6,7 @@ import { timezoneSchema } from '../time/zones';
 import { DEFAULT_PERMISSIONS, permissionSchema, roleSchema, type Permission, type Role } from './permissions';
 
 /** The settings of a workspace. Its id is the workspace id. */
-const workspaceProfileSchema = baseRecordSchema.extend({
+export const workspaceProfileSchema = baseRecordSchema.extend({
     name: nameSchema,
     currency: z.literal('USD'),
     timezone: timezoneSchema,
