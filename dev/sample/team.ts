@@ -1,4 +1,15 @@
-import { toLocalDate, type Role } from '@cuelamp/core';
+import { randomUUID } from 'node:crypto';
+import {
+    addMilliseconds,
+    createRecord,
+    DAY_MS,
+    invitationCreateEdit,
+    invitationType,
+    memberUpdateEdit,
+    toLocalDate,
+    workspaceUpdateEdit,
+    type Role,
+} from '@cuelamp/core';
 import type { ServerContext } from '@cuelamp/server/context';
 import type { StandIns } from '../standIns';
 import { createStudioBuilder, createUser, type StudioBuilder, type StudioMember } from './studioBuilder';
@@ -21,6 +32,39 @@ export interface SampleStudio extends StudioBuilder {
     today: string;
 }
 
+/** Adds contact details, a former assistant, an open invitation and an expired one. */
+async function loadTeamHistory({
+    context,
+    workspaceId,
+    staff,
+    now,
+    addMember,
+    runEdit,
+    writeChanges,
+}: SampleStudio): Promise<void> {
+    await runEdit(staff.owner, workspaceUpdateEdit, {
+        id: workspaceId,
+        email: 'hello@harborlane.test',
+        phone: '(718) 555-0142',
+        address: '48 Harbor Lane\nBrooklyn, NY 11231',
+    });
+    const formerAssistant = await addMember(
+        await createUser(context, 'Wes Calloway', 'wes@harborlane.test'),
+        'assistant',
+    );
+    await runEdit(staff.manager, memberUpdateEdit, { id: formerAssistant.memberId, active: false });
+    await runEdit(staff.manager, invitationCreateEdit, { email: 'priya@harborlane.test', role: 'engineer' });
+    await writeChanges([
+        createRecord(invitationType, {
+            id: randomUUID(),
+            email: 'eli@harborlane.test',
+            role: 'assistant',
+            invitedBy: staff.owner.memberId,
+            expiresAt: addMilliseconds(now, -2 * DAY_MS),
+        }),
+    ]);
+}
+
 export async function createSampleTeam(context: ServerContext, standIns: StandIns): Promise<SampleStudio> {
     const builder = await createStudioBuilder(context, 'Harbor Lane Studios');
     const members = Object.entries(SAMPLE_STAFF).map(async ([key, { name, email, role }]) => [
@@ -28,11 +72,13 @@ export async function createSampleTeam(context: ServerContext, standIns: StandIn
         await builder.addMember(await createUser(context, name, email), role),
     ]);
     const now = context.services.clock.getNow();
-    return {
+    const studio: SampleStudio = {
         ...builder,
         staff: Object.fromEntries(await Promise.all(members)),
         standIns,
         now,
         today: toLocalDate(now, builder.timezone),
     };
+    await loadTeamHistory(studio);
+    return studio;
 }

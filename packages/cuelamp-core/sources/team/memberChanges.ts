@@ -2,6 +2,7 @@ import { deleteRecord, updateRecord, type Change, type RecordPatch } from '../re
 import { findRecords, type Reading } from '../records/reads';
 import { Refusal } from '../refusal';
 import { sessionType } from '../schedule/session';
+import { plannedShiftType } from '../shifts/plannedShift';
 import { shiftType } from '../shifts/shift';
 import { getLater } from '../time/instants';
 import { canGrant, getRoleGrant } from './grants';
@@ -10,7 +11,7 @@ import { memberType, toActor, type Member } from './member';
 import { isOwner } from './permissions';
 import type { WorkspaceProfile } from './workspace';
 
-function isActiveOwner(member: Member): boolean {
+export function isActiveOwner(member: Member): boolean {
     return member.active && isOwner(member);
 }
 
@@ -19,13 +20,15 @@ export function* isSoleOwner(memberId: string): Reading<boolean> {
     return owners.length === 1 && owners[0]?.id === memberId;
 }
 
-/** Closes the open shift of a member who leaves, and unassigns their future sessions. */
+/** Closes the open shift of a member who leaves, and takes them off future sessions and planned shifts. */
 function* listDepartureChanges(memberId: string, now: string): Reading<Change[]> {
     const openShifts = yield* findRecords(shiftType, { memberId, clockOut: null });
     const futureSessions = yield* findRecords(sessionType, { engineerId: memberId, start: { gt: now } });
+    const plannedShifts = yield* findRecords(plannedShiftType, { memberId, start: { gt: now } });
     return [
         ...openShifts.map((shift) => updateRecord(shiftType, shift, { clockOut: getLater(now, shift.clockIn) })),
         ...futureSessions.map((session) => updateRecord(sessionType, session, { engineerId: null })),
+        ...plannedShifts.map((plannedShift) => deleteRecord(plannedShiftType, plannedShift)),
     ];
 }
 

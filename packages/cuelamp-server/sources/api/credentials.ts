@@ -5,6 +5,8 @@ import type { FastifyReply } from 'fastify';
 import type { ServerContext } from '../context';
 import type { Credential } from '../domains/auth/accessLoad';
 import { issueToken } from '../domains/auth/tokenIssue';
+import type { Transaction } from '../edits/transaction';
+import { hashSecret } from '../security/secrets';
 
 export const TOKEN_COOKIE = 'cuelamp_token';
 const TOKEN_COOKIE_PATH = '/v1';
@@ -18,28 +20,37 @@ function assertSameOrigin(headers: IncomingHttpHeaders, publicUrl: string): void
     throw new Refusal('foreign_origin', `Open Cuelamp at ${publicUrl}.`, { status: 403 });
 }
 
+function readCookieToken(headers: IncomingHttpHeaders): string | undefined {
+    return fastifyCookie.parse(headers.cookie ?? '')[TOKEN_COOKIE];
+}
+
 export function readCredential(headers: IncomingHttpHeaders, publicUrl: string): Credential {
     const expectedUserId = headers[HEADERS.expectedUser]?.toString();
     const bearerToken = /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
     if (bearerToken) return { token: bearerToken, expectedUserId };
 
-    const cookieToken = fastifyCookie.parse(headers.cookie ?? '')[TOKEN_COOKIE];
+    const cookieToken = readCookieToken(headers);
     if (!cookieToken) throw createSignInRefusal();
     assertSameOrigin(headers, publicUrl);
     return { token: cookieToken, expectedUserId };
 }
 
-/** Issues a token for `user` and delivers it by the requested transport. */
+/** Issues a token in the transaction that authenticated the user, and delivers it by the requested transport. */
 export async function respondWithToken(
-    { database, services, settings }: ServerContext,
+    { services, settings }: ServerContext,
+    { database }: Transaction,
     reply: FastifyReply,
-    user: User,
+    { id, email, name }: User,
     { transport, deviceName }: TokenRequest,
 ): Promise<SignInResult> {
     if (transport === 'cookie') assertSameOrigin(reply.request.headers, settings.PUBLIC_URL);
+    const user = { id, email, name };
     const token = await issueToken(database, user.id, deviceName, services.clock.getNow());
     if (transport === 'bearer') return { token, user };
 
+    const replacedToken = readCookieToken(reply.request.headers);
+    if (replacedToken)
+        await database.deleteFrom('authTokens').where('tokenHash', '=', hashSecret(replacedToken)).execute();
     reply.setCookie(TOKEN_COOKIE, token, {
         httpOnly: true,
         sameSite: 'strict',

@@ -1,24 +1,17 @@
-import { signInEndpoint, signOutEndpoint } from '@cuelamp/core';
-import { clearTokenCookie, respondWithToken } from '../../api/credentials';
 import type { Domain } from '../domain';
-import { checkPassword } from './passwordCheck';
-import { createThrottle } from './throttle';
+import { registerAccountEndpoints } from './accountEndpoints';
+import { expiredCredentialsDeleteJob } from './expiredCredentialsDeleteJob';
+import { registerPasswordEndpoints } from './passwordEndpoints';
+import { passwordResetSendJob } from './passwordResetSendJob';
+import { registerSingleSignOnEndpoints } from './singleSignOnEndpoints';
+import { registerTokenEndpoints } from './tokenEndpoints';
 
 export const authDomain: Domain = {
+    jobs: [passwordResetSendJob, expiredCredentialsDeleteJob],
     registerRoutes(router, context) {
-        const { database } = context;
-        const signInThrottle = createThrottle(database, { name: 'sign-in', maxAttempts: 10, windowSeconds: 15 * 60 });
-
-        router.addPublicEndpoint(signInEndpoint, async (input, { request, reply }) => {
-            const user = await checkPassword(database, signInThrottle, { ...input, ipAddress: request.ip });
-            return respondWithToken(context, reply, user, input);
-        });
-
-        router.addUserEndpoint(signOutEndpoint, async (_input, { identity, reply }) => {
-            await database.deleteFrom('authTokens').where('id', '=', identity.tokenId).execute();
-            context.live.revokeTokens([identity.tokenId]);
-            clearTokenCookie(reply);
-            return {};
-        });
+        registerPasswordEndpoints(router, context);
+        registerSingleSignOnEndpoints(router, context);
+        registerTokenEndpoints(router, context);
+        registerAccountEndpoints(router, context);
     },
 };

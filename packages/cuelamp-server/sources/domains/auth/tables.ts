@@ -1,4 +1,4 @@
-interface UserRow {
+export interface UserRow {
     id: string;
     email: string;
     name: string;
@@ -15,9 +15,20 @@ export interface AuthTokenRow {
     lastUsedAt: string;
 }
 
+interface OneTimeCodeRow {
+    codeHash: string;
+    purpose: string;
+    userId: string | null;
+    encryptedPayload: string;
+    expiresAt: string;
+}
+
 declare module '../../storage/database' {
     interface Tables {
         users: UserRow;
         authTokens: AuthTokenRow;
+        oneTimeCodes: OneTimeCodeRow;
+        singleSignOnIdentities: { issuer: string; subject: string; userId: string };
+        signInAddresses: { userId: string; addressHash: string; lastUsedAt: string };
     }
 }

@@ -5,8 +5,8 @@ import { hashSecret } from '../../security/secrets';
 import type { Database } from '../../storage/database';
 
 export interface Throttle {
-    /** Counts one attempt for `key`, and throws a 429 refusal past the limit. */
-    countAttempt(key: string): Promise<void>;
+    /** Counts one attempt for `key`, and throws a 429 refusal past the limit unless `isExempt`. */
+    countAttempt(key: string, options?: { isExempt: boolean }): Promise<void>;
     resetAttempts(key: string): Promise<void>;
 }
 
@@ -28,9 +28,10 @@ export function createThrottle(
         duration: options.windowSeconds,
     });
     return {
-        async countAttempt(key) {
+        async countAttempt(key, { isExempt } = { isExempt: false }) {
             await limiter.consume(hashSecret(key)).catch((rejection: unknown) => {
                 if (!(rejection instanceof RateLimiterRes)) throw rejection;
+                if (isExempt) return;
                 const delay = formatCount(Math.ceil(rejection.msBeforeNext / MINUTE_MS), 'minute');
                 throw new Refusal('too_many_attempts', `Too many attempts. Try again in ${delay}.`, { status: 429 });
             });

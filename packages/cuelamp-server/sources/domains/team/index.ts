@@ -1,28 +1,28 @@
-import { invitationAcceptEndpoint, invitationCreateEdit, invitationType, membershipListEndpoint } from '@cuelamp/core';
-import { respondWithToken } from '../../api/credentials';
-import { defineEditEffect, listWrittenRecords } from '../../edits/editEffect';
+import { memberContactEndpoint, membershipListEndpoint, workspaceDeleteEndpoint } from '@cuelamp/core';
 import type { Domain } from '../domain';
-import { acceptInvitation } from './invitationAccept';
-import { sendInvitation } from './invitationSend';
+import { TEAM_EDIT_EFFECTS } from './editEffects';
+import { registerInvitationEndpoints } from './invitationEndpoints';
+import { findMemberEmail } from './memberEmails';
 import { listMemberships } from './membershipList';
+import { deleteWorkspace } from './workspaceDelete';
 
 export const teamDomain: Domain = {
-    editEffects: [
-        defineEditEffect(invitationCreateEdit, async ({ transaction, changes, editContext }) => {
-            for (const invitation of listWrittenRecords(invitationType, changes)) {
-                await sendInvitation(transaction, editContext.workspaceId, invitation);
-            }
-        }),
-    ],
+    editEffects: TEAM_EDIT_EFFECTS,
     registerRoutes(router, context) {
+        registerInvitationEndpoints(router, context);
+
         router.addUserEndpoint(membershipListEndpoint, async (_input, { identity }) => ({
             items: await listMemberships(context.database, identity.userId),
             nextCursor: null,
         }));
 
-        router.addPublicEndpoint(invitationAcceptEndpoint, async (input, { reply }) => {
-            const { user, workspaceId } = await acceptInvitation(context, input);
-            return { ...(await respondWithToken(context, reply, user, input)), workspaceId };
+        router.addWorkspaceEndpoint(memberContactEndpoint, async ({ id }, { readContext }) => ({
+            email: await findMemberEmail(context.database, readContext.workspaceId, id),
+        }));
+
+        router.addWorkspaceEndpoint(workspaceDeleteEndpoint, async (_input, { readContext }) => {
+            await deleteWorkspace(context, readContext);
+            return {};
         });
     },
 };

@@ -4,7 +4,7 @@ import {
     deleteRecord,
     findRecords,
     getRecord,
-    getRolePermissions,
+    getRoleGrant,
     invitationType,
     memberType,
     Refusal,
@@ -14,23 +14,25 @@ import {
     type Reading,
     type User,
 } from '@cuelamp/core';
-import type { ServerContext } from '../../context';
-import { runTransaction } from '../../edits/transaction';
+import type { Transaction } from '../../edits/transaction';
 import { hashSecret } from '../../security/secrets';
 import type { Database } from '../../storage/database';
-import { hashPassword, verifyPassword } from '../auth/passwords';
 
-function getValidInvitation(database: Database, code: string, now: string) {
+function selectValidInvitations(database: Database, now: string) {
     return database
         .selectFrom('invitations')
-        .select(['id', 'workspaceId', 'email'])
+        .select(['id', 'workspaceId', 'email', 'role'])
+        .where('expiresAt', '>', now);
+}
+
+export function getValidInvitation(database: Database, code: string, now: string) {
+    return selectValidInvitations(database, now)
         .where('codeHash', '=', hashSecret(code))
-        .where('expiresAt', '>', now)
         .executeTakeFirstOrThrow(
             () =>
                 new Refusal(
                     'invalid_invitation',
-                    'This invitation has expired or was already used. Ask the studio for a new one.',
+                    'This invitation has expired, was withdrawn or was already used. Ask the studio for a new one.',
                     { field: 'code' },
                 ),
         );
@@ -40,48 +42,46 @@ function* decideJoin(workspaceId: string, invitationId: string, user: User): Rea
     const invitation = yield* getRecord(invitationType, invitationId);
     const profile = yield* getRecord(workspaceProfileType, workspaceId);
     const [member] = yield* findRecords(memberType, { userId: user.id });
-    const { role } = invitation;
-    const fields = { role, permissions: getRolePermissions(profile, role), hasCustomPermissions: false, active: true };
+    const fields = { ...getRoleGrant(profile, invitation.role), active: true };
 
     const changes = [deleteRecord(invitationType, invitation)];
-    if (!member)
+    if (!member) {
         changes.push(
             createRecord(memberType, { ...fields, id: randomUUID(), userId: user.id, displayName: user.name }),
         );
-    else if (!member.active) changes.push(updateRecord(memberType, member, fields));
+    } else if (!member.active) {
+        changes.push(updateRecord(memberType, member, fields));
+    }
     return { changes, summary: `${user.name} joined` };
 }
 
-/** Creates the account if the invited email has none. For an existing account, `password` must be its password. */
+/** Makes `user` a member of the workspace that `code` invites them to, and returns its id. */
 export async function acceptInvitation(
-    context: ServerContext,
-    { code, name, password }: { code: string; name: string; password: string },
-): Promise<{ user: User; workspaceId: string }> {
-    const now = context.services.clock.getNow();
-    const { workspaceId, email } = await getValidInvitation(context.database, code, now);
-    const existingUser = await context.database
-        .selectFrom('users')
-        .selectAll()
-        .where('email', '=', email)
-        .executeTakeFirst();
-    if (existingUser && !(await verifyPassword(existingUser.passwordHash, password))) {
-        throw new Refusal('wrong_credentials', 'You already have an account. Enter its password.', {
-            status: 401,
-            field: 'password',
-        });
+    transaction: Transaction,
+    code: string,
+    user: User,
+    now: string,
+): Promise<string> {
+    const { workspaceId, email } = await getValidInvitation(transaction.database, code, now);
+    if (email !== user.email) {
+        throw new Refusal('wrong_account', `This invitation is for ${email}, but you signed in as ${user.email}.`);
     }
-    const userRow = existingUser ?? { id: randomUUID(), email, name, passwordHash: await hashPassword(password) };
-    const user = { id: userRow.id, email, name: userRow.name };
+    const workspace = await transaction.lockWorkspace(workspaceId);
+    // Checked again under the lock, because the code may have been used or replaced in the meantime.
+    const { id } = await getValidInvitation(transaction.database, code, now);
+    await workspace.writeDecision('invitation.accept', await workspace.read(decideJoin(workspaceId, id, user)));
+    return workspaceId;
+}
 
-    await runTransaction(context, async (transaction) => {
+/** Accepts every valid invitation to a user whose email was verified without a code. Returns the workspace ids. */
+export async function acceptAllInvitations(transaction: Transaction, user: User, now: string): Promise<string[]> {
+    const invitations = await selectValidInvitations(transaction.database, now)
+        .where('email', '=', user.email)
+        .orderBy('workspaceId')
+        .execute();
+    for (const { id, workspaceId } of invitations) {
         const workspace = await transaction.lockWorkspace(workspaceId);
-        // Checked again under the lock, so that two requests cannot both use the code.
-        const invitation = await getValidInvitation(transaction.database, code, now);
-        if (!existingUser) await transaction.database.insertInto('users').values(userRow).execute();
-        await workspace.writeDecision(
-            'invitation.accept',
-            await workspace.read(decideJoin(workspaceId, invitation.id, user)),
-        );
-    });
-    return { user, workspaceId };
+        await workspace.writeDecision('invitation.accept', await workspace.read(decideJoin(workspaceId, id, user)));
+    }
+    return invitations.map(({ workspaceId }) => workspaceId);
 }

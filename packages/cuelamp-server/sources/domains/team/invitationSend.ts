@@ -1,4 +1,12 @@
-import { getRecord, INVITATION_LIFETIME_DAYS, ROLE_LABELS, workspaceProfileType, type Invitation } from '@cuelamp/core';
+import {
+    AUTH_SCREEN_PATHS,
+    getRecord,
+    INVITATION_LIFETIME_DAYS,
+    memberType,
+    ROLE_LABELS,
+    workspaceProfileType,
+    type Invitation,
+} from '@cuelamp/core';
 import type { Transaction } from '../../edits/transaction';
 import { enqueueJob } from '../../jobs/job';
 import { generateSecret, hashSecret } from '../../security/secrets';
@@ -10,7 +18,7 @@ import { readWorkspace } from '../../storage/recordRead';
 export async function sendInvitation(
     transaction: Transaction,
     workspaceId: string,
-    invitation: Pick<Invitation, 'id' | 'email' | 'role'>,
+    invitation: Pick<Invitation, 'id' | 'email' | 'role' | 'invitedBy'>,
 ): Promise<void> {
     const { database, settings } = transaction;
     const code = generateSecret();
@@ -22,14 +30,23 @@ export async function sendInvitation(
         .execute();
 
     const { name } = await readWorkspace(database, workspaceId, getRecord(workspaceProfileType, workspaceId));
+    const inviter =
+        invitation.invitedBy &&
+        (await readWorkspace(database, workspaceId, getRecord(memberType, invitation.invitedBy)));
     await enqueueJob(transaction, mailSendJob, {
         to: invitation.email,
         subject: `Join ${name} on Cuelamp`,
         ...renderMail({
             heading: `Join ${name}`,
-            paragraphs: [`You’re invited to ${name} on Cuelamp, with the role ${ROLE_LABELS[invitation.role]}.`],
-            action: { label: 'Accept invitation', url: `${settings.PUBLIC_URL}/join?code=${code}` },
-            footnote: `The link works once and lasts ${INVITATION_LIFETIME_DAYS} days.`,
+            paragraphs: [
+                `${inviter ? `${inviter.displayName} invited you` : 'You’re invited'} to ${name}, with the role ${ROLE_LABELS[invitation.role]}.`,
+                'Cuelamp is where the team clocks in and finds the schedule, the patch and the prep lists.',
+            ],
+            action: {
+                label: 'Accept invitation',
+                url: `${settings.PUBLIC_URL}/${AUTH_SCREEN_PATHS.join}?code=${code}`,
+            },
+            footnote: `The link works once and lasts ${INVITATION_LIFETIME_DAYS} days. Open it on your phone to continue in the app.`,
         }),
     });
 }

@@ -15,6 +15,31 @@ create table auth_tokens (
 );
 create index auth_tokens_by_user on auth_tokens (user_id);
 
+create table one_time_codes (
+    code_hash text primary key,
+    purpose text not null,
+    user_id uuid references users on delete cascade,
+    encrypted_payload text not null,
+    expires_at timestamptz not null
+);
+create index one_time_codes_by_user on one_time_codes (user_id);
+
+create table single_sign_on_identities (
+    issuer text not null,
+    subject text not null,
+    user_id uuid not null references users on delete cascade,
+    primary key (issuer, subject),
+    unique (user_id, issuer)
+);
+
+-- The IP addresses from which a user has entered their correct password.
+create table sign_in_addresses (
+    user_id uuid not null references users on delete cascade,
+    address_hash text not null,
+    last_used_at timestamptz not null,
+    primary key (user_id, address_hash)
+);
+
 -- The layout that rate-limiter-flexible expects.
 create table rate_limits (
     key varchar(255) primary key,
@@ -47,3 +72,7 @@ create table invitations (
     foreign key (workspace_id, invited_by) references members,
     unique (workspace_id, email) deferrable
 );
+create index invitations_by_email on invitations (email);
+
+-- Finds the log rows that hold copies of invitations, whose emails are erased with an account.
+create index edit_log_with_invitations on edit_log (workspace_id) where changes::text like '%"collection":"invitations"%';
