@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import type { Sample } from '../../dev/sample';
+import type { StudioMember } from '../../dev/sample/studioBuilder';
 import type { SampleStaffKey } from '../../dev/sample/team';
 import type { BrowserFixtures } from '../support/browserTest';
 
@@ -25,6 +26,14 @@ export async function loadScenes(): Promise<Scene[]> {
     return scenes;
 }
 
+export function getSceneViewer(scene: Scene, sample: Sample): StudioMember | null {
+    return { ...sample.staff, emptyStudioOwner: sample.emptyStudioOwner, signedOut: null }[scene.viewer];
+}
+
+export async function resolveScenePath(scene: Scene, sample: Sample): Promise<string> {
+    return typeof scene.path === 'string' ? scene.path : scene.path(sample);
+}
+
 async function waitUntilLoaded(page: Page): Promise<void> {
     await expect(page.getByRole('heading').first()).toBeVisible();
     await expect(page.getByText('Connecting', { exact: true })).toHaveCount(0);
@@ -37,12 +46,7 @@ export async function openScene(
     openApp: BrowserFixtures['openApp'],
     options: BrowserContextOptions,
 ): Promise<Page> {
-    const viewers = { ...sample.staff, emptyStudioOwner: sample.emptyStudioOwner, signedOut: null };
-    const page = await openApp(
-        viewers[scene.viewer],
-        typeof scene.path === 'string' ? scene.path : await scene.path(sample),
-        options,
-    );
+    const page = await openApp(getSceneViewer(scene, sample), await resolveScenePath(scene, sample), options);
     await waitUntilLoaded(page);
     await scene.prepare?.(page);
     await waitUntilLoaded(page);

@@ -9,10 +9,11 @@ export const WEB_APP_DIRECTORY = fileURLToPath(new URL('../../packages/cuelamp-a
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const WIDE_VIEWPORT = { width: 1280, height: 900 };
 
-async function buildSignedInState(
-    server: Pick<TestServer, 'url' | 'context'>,
+/** Returns the storage entries of an app in which `member` is signed in. */
+export async function buildStoredAuthState(
+    server: Pick<TestServer, 'context'>,
     member: StudioMember,
-): Promise<BrowserContextOptions['storageState']> {
+): Promise<Record<string, string>> {
     const authState = {
         customServerUrl: null,
         expiredEmail: null,
@@ -20,6 +21,14 @@ async function buildSignedInState(
         memberships: await listMemberships(server.context.database, member.userId),
         workspaceIdsByUser: { [member.userId]: member.workspaceId },
     };
+    return { 'cuelamp/auth': JSON.stringify({ version: 1, value: authState }) };
+}
+
+async function buildSignedInState(
+    server: Pick<TestServer, 'url' | 'context'>,
+    member: StudioMember,
+): Promise<BrowserContextOptions['storageState']> {
+    const storedEntries = Object.entries(await buildStoredAuthState(server, member));
     return {
         cookies: [
             {
@@ -36,7 +45,7 @@ async function buildSignedInState(
         origins: [
             {
                 origin: server.url,
-                localStorage: [{ name: 'cuelamp/auth', value: JSON.stringify({ version: 1, value: authState }) }],
+                localStorage: storedEntries.map(([name, value]) => ({ name, value })),
             },
         ],
     };

@@ -3,7 +3,6 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { enableScreens } from 'react-native-screens';
 import { FONT_ASSETS } from '@/assets/fontAssets';
 import { AppFrame } from '@/components/AppFrame';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
@@ -12,8 +11,6 @@ import { RootNavigator } from '@/navigation/RootNavigator';
 import { loadRuntime, RuntimeContext, type Runtime } from '@/runtime';
 
 void SplashScreen.preventAutoHideAsync();
-// On by default on phones. In a browser it takes inactive tabs out of the layout and the focus order.
-enableScreens();
 
 function AppLoader({ device }: { device: DeviceServices }) {
     const [runtime, setRuntime] = useState<Runtime>();

@@ -1,0 +1,17 @@
+import { configure } from '@testing-library/react-native';
+
+/** The whole app runs here, so reads and timers update it between the steps of a test. */
+const ACT_WARNING = /not wrapped in act|not configured to support act/;
+const consoleProblems = [];
+
+configure({ asyncUtilTimeout: 30_000 });
+
+for (const level of ['error', 'warn']) {
+    jest.spyOn(console, level).mockImplementation(
+        (...parts) => ACT_WARNING.test(parts[0]) || consoleProblems.push(parts),
+    );
+}
+
+afterEach(() => {
+    expect(consoleProblems.splice(0)).toEqual([]);
+});
