@@ -11,7 +11,7 @@ export const BANK_CONNECTION_ID = deriveId('bank-connection');
 
 export const canManageIntegrations = requirePermissions('integrations.manage');
 
-const bankFailureSchema = z.enum(['revoked', 'unpaid', 'rate_limited', 'unavailable', 'invalid_response']);
+export const bankFailureSchema = z.enum(['revoked', 'unpaid', 'rate_limited', 'unavailable', 'invalid_response']);
 export type BankFailure = z.infer<typeof bankFailureSchema>;
 
 /** The encrypted access URL is in a server-only column. */
@@ -36,6 +36,10 @@ export const bankConnectionList = defineList({
     params: z.object({}),
     buildQuery: () => ({ where: {} }),
 });
+
+export function needsReconnecting({ status }: Pick<BankConnection, 'status'>): boolean {
+    return status === 'revoked' || status === 'disconnected';
+}
 
 export const bankSetupEndpoint = defineWorkspaceEndpoint({
     title: 'Start connecting a bank',

@@ -26,6 +26,8 @@ const bankTransactionSchema = baseRecordSchema.extend({
 });
 export type BankTransaction = z.infer<typeof bankTransactionSchema>;
 
+export const UNRECONCILED_FIELDS = { reconciled: false, resolution: null, expenseId: null };
+
 export const bankTransactionType = defineRecordType({
     collection: 'bank-transactions',
     label: 'bank transaction',

@@ -37,6 +37,7 @@ create table bank_transactions (
     primary key (workspace_id, id),
     foreign key (workspace_id) references workspaces on delete cascade,
     foreign key (workspace_id, account_id) references bank_accounts,
+    foreign key (workspace_id, expense_id) references expenses,
     check (reconciled = (resolution is not null)),
     check ((expense_id is not null) = (resolution is not distinct from 'expense'))
 );
@@ -47,3 +48,8 @@ create index bank_transactions_by_account on bank_transactions (workspace_id, ac
 create index bank_transactions_to_reconcile on bank_transactions (workspace_id, date, id)
     where not reconciled and amount < 0;
 create index bank_transactions_by_description on bank_transactions using gin (description gin_trgm_ops);
+
+alter table expenses add foreign key (workspace_id, bank_txn_id) references bank_transactions;
+create unique index expenses_one_per_bank_transaction on expenses (workspace_id, bank_txn_id)
+    where bank_txn_id is not null;
+create index expenses_to_reconcile on expenses (workspace_id, date, id) where bank_txn_id is null;

@@ -6,7 +6,7 @@ declare module '../../../storage/database' {
         bankConnections: RecordRow<BankConnection> & {
             /** Null while disconnected. */
             encryptedAccessUrl: string | null;
-            /** The time of the latest import for which the provider reported no error. */
+            /** Imports start before this instant. It advances when the provider reports no error. */
             completeThrough: string | null;
             /** The instants of recent requests to the provider. */
             requestTimes: JSONColumnType<string[]>;

@@ -1,0 +1,2 @@
+export * from './profitAndLoss';
+export * from './reportPeriod';
