@@ -11,6 +11,7 @@ import {
     type Role,
 } from '@cuelamp/core';
 import type { ServerContext } from '@cuelamp/server/context';
+import { issueToken } from '@cuelamp/server/domains/auth/tokenIssue';
 import type { StandIns } from '../standIns';
 import { createStudioBuilder, createUser, type StudioBuilder, type StudioMember } from './studioBuilder';
 
@@ -23,6 +24,8 @@ export const SAMPLE_STAFF = {
     frontdesk: { name: 'Dana Okafor', role: 'frontdesk', email: 'frontdesk@harborlane.test' },
 } satisfies Record<string, { name: string; role: Role; email: string }>;
 
+export const SAMPLE_INVITED_EMAIL = 'priya@harborlane.test';
+
 export type SampleStaffKey = keyof typeof SAMPLE_STAFF;
 
 export interface SampleStudio extends StudioBuilder {
@@ -32,7 +35,7 @@ export interface SampleStudio extends StudioBuilder {
     today: string;
 }
 
-/** Adds contact details, a former assistant, an open invitation and an expired one. */
+/** Adds contact details, a second signed-in device, a former assistant, an open invitation and an expired one. */
 async function loadTeamHistory({
     context,
     workspaceId,
@@ -48,12 +51,13 @@ async function loadTeamHistory({
         phone: '(718) 555-0142',
         address: '48 Harbor Lane\nBrooklyn, NY 11231',
     });
+    await issueToken(context.database, staff.engineer.userId, 'Browser on Mac OS', addMilliseconds(now, -3 * DAY_MS));
     const formerAssistant = await addMember(
         await createUser(context, 'Wes Calloway', 'wes@harborlane.test'),
         'assistant',
     );
     await runEdit(staff.manager, memberUpdateEdit, { id: formerAssistant.memberId, active: false });
-    await runEdit(staff.manager, invitationCreateEdit, { email: 'priya@harborlane.test', role: 'engineer' });
+    await runEdit(staff.manager, invitationCreateEdit, { email: SAMPLE_INVITED_EMAIL, role: 'engineer' });
     await writeChanges([
         createRecord(invitationType, {
             id: randomUUID(),

@@ -13,6 +13,7 @@ import { createApiClient, type ApiClient } from '@/sync/apiClient';
 import { clearCachedReads } from '@/sync/cachePersistence';
 import type { ServerClock } from '@/sync/serverClock';
 import { readStoredValue, writeStoredValue } from '@/sync/storage';
+import { createCookieSignOut } from './cookieSignOut';
 
 const AUTH_STATE_KEY = 'cuelamp/auth';
 
@@ -52,6 +53,12 @@ export async function loadAuthSession(device: DeviceServices, clock: ServerClock
         store.setState(replaceEqualDeep(store.getState(), await readState())),
     );
 
+    const cookieSignOut = tokenStore
+        ? undefined
+        : createCookieSignOut(device, (userId) => createApiClient({ serverUrl: getServerUrl() ?? '', clock, userId }));
+    let startedRefreshCount = 0;
+    let appliedRefreshNumber = 0;
+
     async function updateState(patch: Partial<AuthState>): Promise<void> {
         const state = replaceEqualDeep(store.getState(), { ...store.getState(), ...patch });
         if (state === store.getState()) return;
@@ -88,8 +95,11 @@ export async function loadAuthSession(device: DeviceServices, clock: ServerClock
 
     async function refreshMemberships(): Promise<void> {
         const api = createApi();
+        const refreshNumber = ++startedRefreshCount;
         const { items } = await api.callEndpoint(membershipListEndpoint, {});
-        if (!api.userId || api.userId !== store.getState().user?.id) return;
+        // A response that arrives late must not restore permissions that a newer one removed.
+        if (refreshNumber < appliedRefreshNumber || !api.userId || api.userId !== store.getState().user?.id) return;
+        appliedRefreshNumber = refreshNumber;
         // Remembering the open workspace keeps it open when a second membership appears.
         await updateState({
             memberships: items,
@@ -111,11 +121,8 @@ export async function loadAuthSession(device: DeviceServices, clock: ServerClock
         return { transport: tokenStore ? 'bearer' : 'cookie', deviceName: device.deviceName };
     }
 
-    async function completeSignIn({
-        token,
-        user,
-        workspaceId,
-    }: SignInResult & { workspaceId?: string }): Promise<void> {
+    async function completeSignIn({ token, user, workspaceId }: SignInResult): Promise<void> {
+        await cookieSignOut?.cancelSignOut();
         if (token) await tokenStore?.writeToken(token);
         const { items } = await createApi(user).callEndpoint(membershipListEndpoint, {});
         await updateState({
@@ -131,15 +138,24 @@ export async function loadAuthSession(device: DeviceServices, clock: ServerClock
         if (user) await updateState({ workspaceIdsByUser: rememberWorkspace(user.id, workspaceId) });
     }
 
+    /** Signs out of this device first, so that it works offline. */
     async function signOut(): Promise<void> {
-        const api = createApi();
-        await updateState({ user: null, memberships: [] });
-        await api.callEndpoint(signOutEndpoint, {}).catch(() => undefined);
+        const { serverUrl, userId } = createApi();
+        if (!userId) return;
+        const token = await tokenStore?.readToken();
+        await cookieSignOut?.storeSignOut(userId);
         await clearSession();
+
+        if (cookieSignOut) return cookieSignOut.sendPendingSignOut();
+        // A failure is ignored, because the only copy of the token has been erased.
+        const api = createApiClient({ serverUrl, clock, readToken: async () => token ?? null });
+        await api.callEndpoint(signOutEndpoint, {}).catch(() => undefined);
     }
 
-    function setServerUrl(customServerUrl: string): Promise<void> {
-        return updateState({ customServerUrl });
+    /** Signs out first when the server changes, so that a token never reaches another server. */
+    async function setServerUrl(customServerUrl: string): Promise<void> {
+        if (customServerUrl !== getServerUrl()) await signOut();
+        await updateState({ customServerUrl, expiredEmail: null });
     }
 
     return {

@@ -17,6 +17,7 @@ export const accountText = {
         title: 'Signed-in devices',
         footer: 'A device is signed out after 90 days without use.',
         current: 'This device',
+        inUse: 'In use now',
         lastUsed: (time: string) => `Last used ${time}`,
         signOutLabel: (deviceName: string) => `Sign out ${deviceName}`,
         signOutTitle: (deviceName: string) => `Sign out ${deviceName}?`,
@@ -28,6 +29,7 @@ export const accountText = {
         waitingEdits: (editCount: number) =>
             `You have ${formatCount(editCount, 'edit')} waiting to sync. Nothing is sent until you sign in again on this device.`,
         runningShift: 'You’re still clocked in. Signing out doesn’t end your shift.',
+        needsInternet: 'You’ll need internet to sign in again.',
     },
     deletion: {
         title: 'Delete account',

@@ -6,10 +6,10 @@ const passwordSchema = z.string().max(200, 'Use at most 200 characters.');
 export const currentPasswordSchema = passwordSchema.min(1, 'Enter your password.');
 export const newPasswordSchema = passwordSchema.min(8, 'Use at least 8 characters.');
 
+export const mailedLinkSchema = createTextSchema(2000).min(1, 'Paste the link or code from your email.');
+
 /** A code from a mail. Also accepts the whole link that contains it. */
-export const mailedCodeSchema = createTextSchema(2000)
-    .min(1, 'Paste the link or code from your email.')
-    .overwrite((text) => /[?&]code=([\w-]+)/.exec(text)?.[1] ?? text);
+export const mailedCodeSchema = mailedLinkSchema.overwrite((text) => /[?&]code=([\w-]+)/.exec(text)?.[1] ?? text);
 
 export const userSchema = z.object({ id: idSchema, email: z.string(), name: z.string() });
 export type User = z.infer<typeof userSchema>;

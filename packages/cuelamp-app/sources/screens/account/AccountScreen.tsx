@@ -1,30 +1,65 @@
-import { Initials } from '@/components/Initials';
+import { accountRenameEndpoint, memberType } from '@cuelamp/core';
+import { useState } from 'react';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { useAction } from '@/hooks/useAction';
-import { useAuthState, useRuntime } from '@/runtime';
+import { openScreen } from '@/navigation/navigate';
+import { useAuthState } from '@/runtime';
+import { NameSheet } from '@/screens/team/NameSheet';
+import { ProfileCard } from '@/screens/team/ProfileCard';
+import { useCallEndpoint } from '@/sync/useEndpoint';
+import { useRecord } from '@/sync/useRecords';
 import { useMembership } from '@/sync/WorkspaceProvider';
-import { authText } from '@/text/auth';
+import { accountText } from '@/text/account';
+import { PasswordRow } from './PasswordRow';
+import { SignOutRow } from './SignOutRow';
+import { WorkspaceSection } from './WorkspaceSection';
 
 export function AccountScreen() {
     const user = useAuthState((state) => state.user);
     const { memberId } = useMembership();
-    const [signOut] = useAction(useRuntime().auth.signOut);
+    const member = useRecord(memberType, memberId).record;
+    const callEndpoint = useCallEndpoint();
+    const [isRenaming, setIsRenaming] = useState(false);
+    const displayName = member?.displayName ?? user?.name ?? '';
     return (
-        <Screen title={authText.account.title}>
-            <Section>
-                {user && (
-                    <Row
-                        title={user.name}
-                        subtitle={user.email}
-                        leading={<Initials id={memberId} name={user.name} />}
-                    />
-                )}
+        <Screen title={accountText.title}>
+            <ProfileCard
+                memberId={memberId}
+                name={displayName}
+                email={user?.email}
+                onRename={() => setIsRenaming(true)}
+            />
+            <WorkspaceSection />
+            <Section title={accountText.password.section}>
+                <PasswordRow />
+                <Row
+                    icon="phone-portrait-outline"
+                    iconColor="violet"
+                    title={accountText.devices.title}
+                    onPress={() => openScreen('SignedInDevices')}
+                />
             </Section>
             <Section>
-                <Row title={authText.account.signOut} titleColor="red" icon="log-out-outline" onPress={signOut} />
+                <SignOutRow />
             </Section>
+            <Section>
+                <Row
+                    icon="trash-outline"
+                    title={accountText.deletion.title}
+                    titleColor="red"
+                    hasChevron
+                    onPress={() => openScreen('DeleteAccount')}
+                />
+            </Section>
+            {isRenaming && (
+                <NameSheet
+                    name={displayName}
+                    hint={accountText.renameHint}
+                    onSave={(name) => callEndpoint(accountRenameEndpoint, { name })}
+                    onClose={() => setIsRenaming(false)}
+                />
+            )}
         </Screen>
     );
 }

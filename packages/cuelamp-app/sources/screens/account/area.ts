@@ -1,10 +1,14 @@
 import type { AppArea } from '@/navigation/appArea';
-import { authText } from '@/text/auth';
+import { accountText } from '@/text/account';
 import { AccountScreen } from './AccountScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { SignedInDevicesScreen } from './SignedInDevicesScreen';
 
 declare module '@/navigation/appArea' {
     interface ScreenParams {
         Account: NoParams;
+        SignedInDevices: NoParams;
+        DeleteAccount: NoParams;
     }
 }
 
@@ -14,7 +18,9 @@ export const accountArea: AppArea = {
             path: 'account',
             tab: 'More',
             Component: AccountScreen,
-            menu: { section: 'you', title: authText.account.title, icon: 'person-circle-outline', color: 'blue' },
+            menu: { section: 'you', title: accountText.title, icon: 'person-circle-outline', color: 'blue' },
         },
+        SignedInDevices: { path: 'account/devices', tab: 'More', Component: SignedInDevicesScreen },
+        DeleteAccount: { path: 'account/delete', tab: 'More', Component: DeleteAccountScreen },
     },
 };

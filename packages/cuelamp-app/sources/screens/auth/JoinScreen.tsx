@@ -1,58 +1,68 @@
-import { invitationAcceptEndpoint } from '@cuelamp/core';
+import { mailedLinkSchema } from '@cuelamp/core';
+import { z } from 'zod';
+import { parseInvitationLink, serverUrlSchema } from '@/auth/serverUrl';
 import { Button } from '@/components/Button';
-import { Callout } from '@/components/Callout';
-import { PasswordField, TextField } from '@/components/forms/TextField';
+import { TextField } from '@/components/forms/TextField';
 import { useSubmitForm } from '@/components/forms/useSubmitForm';
-import { returnToMain } from '@/navigation/navigate';
-import { useRuntime } from '@/runtime';
+import { returnToMain, setScreenParams } from '@/navigation/navigate';
+import { useAuthState, useRuntime } from '@/runtime';
 import { authText } from '@/text/auth';
 import { commonText } from '@/text/common';
 import { AuthLayout } from './AuthLayout';
+import { InvitationStep } from './InvitationStep';
+import { ServerAddressForm } from './ServerAddressForm';
 
-export function JoinScreen({ code = '' }: { code?: string }) {
-    const { auth } = useRuntime();
-    const { control, submit, isSubmitting, formError, formState } = useSubmitForm({
-        schema: invitationAcceptEndpoint.input.pick({ code: true, name: true, password: true }),
-        defaultValues: { code, name: '', password: '' },
-        offlineMessage: authText.needsInternet,
-        async onSubmit(values) {
-            await auth.completeSignIn(
-                await auth
-                    .createApi(null)
-                    .callEndpoint(invitationAcceptEndpoint, { ...values, ...auth.getTokenRequest() }),
-            );
-            returnToMain();
-        },
+const linkFormSchema = z.object({ link: mailedLinkSchema });
+
+function LinkStep() {
+    const { control, submit } = useSubmitForm({
+        schema: linkFormSchema,
+        defaultValues: { link: '' },
+        onSubmit: async ({ link }) => setScreenParams<'Join'>(parseInvitationLink(link)),
     });
     return (
-        <AuthLayout title={authText.join.title} intro={authText.join.intro}>
-            {(!code || formState.errors.code || formState.dirtyFields.code) && (
-                <TextField
-                    control={control}
-                    name="code"
-                    label={authText.join.code}
-                    autoCapitalize="none"
-                    autoCorrect={false}
-                />
-            )}
+        <AuthLayout title={authText.join.title} intro={authText.join.linkIntro}>
             <TextField
                 control={control}
-                name="name"
-                label={authText.join.name}
-                autoComplete="name"
-                autoCapitalize="words"
-            />
-            <PasswordField
-                control={control}
-                name="password"
-                label={authText.password}
-                hint={authText.join.passwordHint}
-                autoComplete="new-password"
+                name="link"
+                label={authText.join.link}
+                inputMode="url"
+                autoCapitalize="none"
+                autoCorrect={false}
                 onSubmitEditing={submit}
             />
-            <Callout message={formError} />
-            <Button label={authText.join.submit} isBusy={isSubmitting} onPress={submit} />
+            <Button label={authText.join.continue} onPress={submit} />
             <Button variant="link" label={commonText.cancel} onPress={returnToMain} />
         </AuthLayout>
     );
+}
+
+/** Anyone can craft a link, so the user confirms its server before the app sends anything there. */
+function ServerStep({ server }: { server: string | undefined }) {
+    const text = authText.server;
+    // The parsed origin is shown, because "https://studio.example@other.example" reads as the wrong host.
+    const origin = serverUrlSchema.safeParse(server).data;
+    return (
+        <AuthLayout
+            title={origin ? text.confirmTitle : text.title}
+            intro={origin ? text.confirmIntro(new URL(origin).host) : text.intro}
+        >
+            <ServerAddressForm
+                initialUrl={origin ?? server}
+                onConnected={() => setScreenParams<'Join'>({ server: undefined })}
+            />
+            <Button variant="link" label={commonText.cancel} onPress={returnToMain} />
+        </AuthLayout>
+    );
+}
+
+export function JoinScreen({ code, server }: { code?: string; server?: string }) {
+    const { auth, device } = useRuntime();
+    const currentServer = useAuthState(auth.getServerUrl);
+    // A browser can only use the server that it was loaded from.
+    const isOtherServer = Boolean(device.tokenStore && server && server !== currentServer);
+
+    if (!code) return <LinkStep />;
+    if (isOtherServer || !currentServer) return <ServerStep key={server} server={server} />;
+    return <InvitationStep code={code} />;
 }
