@@ -2,14 +2,18 @@ import { randomUUID } from 'node:crypto';
 import {
     addDays,
     addMinutes,
+    bookingCreateEdit,
     bookingType,
-    clientType,
+    createClientRecord,
     createRecord,
     deriveId,
     resolveLocalTime,
     roomCreateEdit,
+    sessionAssignEdit,
+    sessionConfirmEdit,
     sessionType,
     type Change,
+    type Slot,
 } from '@cuelamp/core';
 import type { SampleStaffKey, SampleStudio } from './team';
 
@@ -39,6 +43,7 @@ interface SampleSession {
     hours: number;
     engineer?: SampleStaffKey;
     isTentative?: boolean;
+    notes?: string;
 }
 
 /** Sessions placed relative to the current hour, so that one is in progress and several are next at any time of day. */
@@ -52,7 +57,14 @@ function listCurrentSessions({ now }: SampleStudio): SampleSession[] {
             hours: 5,
             engineer: 'secondEngineer',
         },
-        { clientName: 'The Paper Kilns', roomName: 'Room A', start: getStart(1), hours: 2, engineer: 'engineer' },
+        {
+            clientName: 'The Paper Kilns',
+            roomName: 'Room A',
+            start: getStart(1),
+            hours: 2,
+            engineer: 'engineer',
+            notes: 'Four-piece, tracking live. They bring their own snare and cymbals.',
+        },
         { clientName: 'Ines Varga', roomName: 'Room A', start: getStart(3), hours: 2, isTentative: true },
         {
             clientName: 'Low Tide Radio',
@@ -85,10 +97,12 @@ function listRegularSessions({ now, today, timezone }: SampleStudio): SampleSess
     return sessions.filter(({ start }) => start < addMinutes(now, -12 * 60) || start > addMinutes(now, 11 * 60));
 }
 
-function buildBooking(
-    { staff }: SampleStudio,
-    { clientName, roomName, start, hours, engineer, isTentative }: SampleSession,
-): Change[] {
+function toSlot({ roomName, start, hours }: SampleSession): Slot {
+    return { roomId: deriveId(roomName), start, end: addMinutes(start, hours * 60) };
+}
+
+function buildBooking({ staff }: SampleStudio, session: SampleSession): Change[] {
+    const { clientName, engineer, isTentative } = session;
     const booking = { id: randomUUID(), clientId: deriveId(clientName) };
     return [
         createRecord(bookingType, booking),
@@ -97,9 +111,7 @@ function buildBooking(
             bookingId: booking.id,
             clientId: booking.clientId,
             clientName,
-            roomId: deriveId(roomName),
-            start,
-            end: addMinutes(start, hours * 60),
+            ...toSlot(session),
             engineerId: engineer ? staff[engineer].memberId : null,
             status: isTentative ? 'tentative' : 'confirmed',
             notes: '',
@@ -107,20 +119,33 @@ function buildBooking(
     ];
 }
 
+/** Books, assigns and confirms `session` over the past days, so that it has a history. */
+async function bookThroughEdits({ now, staff, runEdit }: SampleStudio, session: SampleSession): Promise<void> {
+    const { clientName, engineer, isTentative, notes } = session;
+    const id = randomUUID();
+    const client = { id: deriveId(clientName), name: clientName };
+    const booking = { id: randomUUID(), client, notes, sessions: [{ id, ...toSlot(session) }] };
+    await runEdit(staff.frontdesk, bookingCreateEdit, booking, addMinutes(now, -5 * 24 * 60 - 17));
+    if (engineer) {
+        const assignment = { id, engineerId: staff[engineer].memberId };
+        await runEdit(staff.manager, sessionAssignEdit, assignment, addMinutes(now, -3 * 24 * 60 + 95));
+    }
+    if (!isTentative) await runEdit(staff.frontdesk, sessionConfirmEdit, { id }, addMinutes(now, -2 * 24 * 60 + 41));
+}
+
 export async function loadSampleSchedule(studio: SampleStudio): Promise<void> {
     for (const room of ROOMS)
         await studio.runEdit(studio.staff.owner, roomCreateEdit, { id: deriveId(room.name), ...room });
     await studio.writeChanges([
-        ...CLIENT_NAMES.map((name) =>
-            createRecord(clientType, {
+        ...CLIENT_NAMES.map((name, index) =>
+            createClientRecord({
                 id: deriveId(name),
                 name,
                 email: `hello@${name.normalize('NFD').replace(/\W/g, '').toLowerCase()}.test`,
-                phone: null,
+                phone: index % 3 === 2 ? null : `(212) 555-01${20 + index * 7}`,
             }),
         ),
-        ...[...listCurrentSessions(studio), ...listRegularSessions(studio)].flatMap((session) =>
-            buildBooking(studio, session),
-        ),
+        ...listRegularSessions(studio).flatMap((session) => buildBooking(studio, session)),
     ]);
+    for (const session of listCurrentSessions(studio)) await bookThroughEdits(studio, session);
 }

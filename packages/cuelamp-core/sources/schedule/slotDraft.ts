@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { dateSchema, localTimeSchema } from '../fields';
-import { parseInput } from '../refusal';
+import { parseInput, Refusal } from '../refusal';
 import { addDays } from '../time/dates';
 import { addMilliseconds, DAY_MS, getDurationMs } from '../time/instants';
 import { resolveLocalTime, toLocalDate, toLocalTime } from '../time/zones';
 import { assertValidSessionInterval, type Slot } from './slot';
 
-const wallClockSchema = z.object({ date: dateSchema, time: localTimeSchema });
+export const wallClockSchema = z.object({ date: dateSchema, time: localTimeSchema });
 
 /** A date and time on the studio's wall clock, as pickers hold them. Either may be incomplete while being typed. */
 export type WallClock = z.input<typeof wallClockSchema>;
@@ -26,8 +26,7 @@ export function toSlotDraft({ roomId, start, end }: Slot, timezone: string): Slo
     return { roomId, start: toWallClock(start, timezone), end: toWallClock(end, timezone) };
 }
 
-/** Throws a `Refusal` whose `field` starts with "start" or "end". */
-export function resolveSlotDraft(draft: SlotDraft, timezone: string): Slot {
+function resolveSlotDraft(draft: SlotDraft, timezone: string): Slot {
     const { start, end } = parseInput(z.object({ start: wallClockSchema, end: wallClockSchema }), draft);
     const slot = {
         roomId: draft.roomId,
@@ -36,6 +35,16 @@ export function resolveSlotDraft(draft: SlotDraft, timezone: string): Slot {
     };
     assertValidSessionInterval(slot);
     return slot;
+}
+
+/** Returns either the draft's slot or a refusal whose `field` starts with "start" or "end". */
+export function checkSlotDraft(draft: SlotDraft, timezone: string): { slot?: Slot; refusal?: Refusal } {
+    try {
+        return { slot: resolveSlotDraft(draft, timezone) };
+    } catch (error) {
+        if (error instanceof Refusal) return { refusal: error };
+        throw error;
+    }
 }
 
 /** Reads `wallClock` as UTC, where arithmetic ignores clock changes. Returns undefined when it is incomplete. */
@@ -58,10 +67,12 @@ export function setDraftStart(draft: SlotDraft, start: WallClock): SlotDraft {
     return { ...draft, start, end: toWallClock(addMilliseconds(utcStart, durationMs), 'UTC') };
 }
 
-/** Sets the end time. An overnight draft whose new end time follows its start time returns to a single date. */
-export function setDraftEndTime(draft: SlotDraft, time: string): SlotDraft {
-    const endsOnStartDate = getWallClockDurationMs(draft) < DAY_MS && time > draft.start.time;
-    return { ...draft, end: { date: endsOnStartDate ? draft.start.date : draft.end.date, time } };
+/** Sets the end. An overnight draft whose end time changes to one after its start time returns to a single date. */
+export function setDraftEnd(draft: SlotDraft, end: WallClock): SlotDraft {
+    const durationMs = getWallClockDurationMs(draft);
+    const isShorterThanDay = durationMs > 0 && durationMs < DAY_MS;
+    const endsOnStartDate = isShorterThanDay && end.date === draft.end.date && end.time > draft.start.time;
+    return { ...draft, end: endsOnStartDate ? { ...end, date: draft.start.date } : end };
 }
 
 /** Keeps the wall-clock times, so a weekly session stays at its hour across a clock change. Both dates must be valid. */

@@ -1,0 +1,147 @@
+import {
+    canEditSchedule,
+    formatDate,
+    getDayRange,
+    listDates,
+    listSessionsOnDate,
+    type Interval,
+    type Room,
+    type Session,
+} from '@cuelamp/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Section } from '@/components/Section';
+import { Tappable } from '@/components/Tappable';
+import { useNow } from '@/hooks/useNow';
+import { useTimeFormat } from '@/hooks/useTimeFormat';
+import { openScreen } from '@/navigation/navigate';
+import { useMembership } from '@/sync/WorkspaceProvider';
+import { scheduleText } from '@/text/schedule';
+import type { ScheduleViewProps } from './DaySchedule';
+import { formatBookedDuration, groupSessionsByRoom } from './roomSessions';
+import { SessionBlock } from './SessionBlock';
+import { RoomTimelines } from './timeline/RoomTimelines';
+import { useSessionLabels } from './useSessionLabels';
+import { DAYS_PER_WEEK } from './useWeekSessions';
+
+function BookCellButton({ room, date }: { room: Room; date: string }) {
+    return (
+        <Tappable
+            aria-label={scheduleText.bookRoom(room.name, formatDate(date, 'long'))}
+            onPress={() => openScreen('NewBooking', { date, roomId: room.id })}
+            style={styles.bookButton}
+        >
+            <Icon name="add" size={16} color="secondary" />
+        </Tappable>
+    );
+}
+
+function renderBookedDuration(sessions: Session[], bounds: Interval) {
+    return (
+        <AppText variant="caption" color="secondary">
+            {formatBookedDuration(sessions, bounds)}
+        </AppText>
+    );
+}
+
+/** The week as a grid of rooms by days, above the timelines of the selected date. `header` labels the seven columns. */
+export function WeekGrid({
+    date,
+    firstDate,
+    header,
+    rooms,
+    sessions,
+    isPending,
+    onSelectSession,
+}: ScheduleViewProps & { firstDate: string; header: ReactNode }) {
+    const membership = useMembership();
+    const now = useNow();
+    const { formatTimeRange } = useTimeFormat();
+    const { formatSlot, getEngineerName } = useSessionLabels();
+    const { from, to } = getDayRange(firstDate, DAYS_PER_WEEK, membership.timezone);
+    const columns = listDates(firstDate, DAYS_PER_WEEK).map((columnDate) => ({
+        date: columnDate,
+        sessions: listSessionsOnDate(sessions, columnDate, membership.timezone),
+    }));
+
+    const renderSession = (session: Session) => (
+        <SessionBlock
+            key={session.id}
+            session={session}
+            now={now}
+            slotLabel={formatSlot(session)}
+            isPending={isPending(session.id)}
+            onPress={() => onSelectSession(session.id)}
+        >
+            <AppText variant="caption">{formatTimeRange(session.start, session.end)}</AppText>
+            <AppText variant="caption" color="secondary" numberOfLines={1}>
+                {getEngineerName(session)}
+            </AppText>
+        </SessionBlock>
+    );
+    return (
+        <>
+            <Section>
+                <View style={styles.header}>{header}</View>
+                {groupSessionsByRoom(rooms, sessions).map(({ room, sessions: roomSessions }) => (
+                    <View key={room.id} style={styles.row}>
+                        <View style={styles.roomCell}>
+                            <AppText variant="detailStrong" role="heading" aria-level={2} numberOfLines={3}>
+                                {room.name}
+                            </AppText>
+                            {renderBookedDuration(roomSessions, { start: from, end: to })}
+                        </View>
+                        {columns.map((column) => (
+                            <View key={column.date} style={styles.dayCell}>
+                                {column.sessions.filter(({ roomId }) => roomId === room.id).map(renderSession)}
+                                {canEditSchedule(membership) && !room.archived && (
+                                    <BookCellButton room={room} date={column.date} />
+                                )}
+                            </View>
+                        ))}
+                    </View>
+                ))}
+            </Section>
+            <Section title={formatDate(date, 'long')} isPadded>
+                <RoomTimelines
+                    date={date}
+                    rooms={rooms}
+                    sessions={sessions}
+                    renderCaption={renderBookedDuration}
+                    onSelectSession={onSelectSession}
+                />
+            </Section>
+        </>
+    );
+}
+
+const ROOM_COLUMN_WIDTH = 104;
+
+const styles = StyleSheet.create((theme) => ({
+    header: { paddingLeft: ROOM_COLUMN_WIDTH, paddingVertical: theme.space.sm },
+    row: { flexDirection: 'row', minHeight: 72, borderTopWidth: 1, borderColor: theme.colors.divider },
+    roomCell: {
+        width: ROOM_COLUMN_WIDTH,
+        paddingVertical: theme.space.md,
+        paddingLeft: theme.space.lg,
+        paddingRight: theme.space.xs,
+    },
+    dayCell: {
+        flex: 1,
+        minWidth: 0,
+        gap: theme.space.xs,
+        padding: theme.space.xs,
+        borderLeftWidth: 1,
+        borderColor: theme.colors.divider,
+    },
+    bookButton: {
+        flexGrow: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: 7,
+        _web: { _hover: { backgroundColor: theme.colors.fill } },
+    },
+}));

@@ -1,0 +1,18 @@
+export const clientsText = {
+    title: 'Clients',
+    singular: 'Client',
+    search: 'Search clients',
+    add: 'Add client',
+    edit: 'Edit client',
+    name: 'Name',
+    email: 'Email (optional)',
+    phone: 'Phone (optional)',
+    addContact: 'Add an email or phone number',
+    contactFailed: 'No app on this device can open that.',
+    upcomingSessions: 'Today and upcoming',
+    pastSessions: 'Past sessions',
+    empty: { title: 'No clients yet', message: 'Add one here, or as you make their first booking.' },
+    noMatch: { title: 'No client matches', message: 'Try part of a name, email or phone number.' },
+    noSessions: { title: 'No sessions yet', message: 'Their bookings will show here.' },
+    notFound: { title: 'Client not found', message: 'Check the link, or search under Clients.' },
+};

@@ -1,0 +1,23 @@
+export const roomsText = {
+    title: 'Rooms',
+    add: 'Add room',
+    edit: 'Edit room',
+    name: 'Room name',
+    namePlaceholder: 'Room A, Live room, Booth',
+    hourlyRate: 'Hourly rate (optional)',
+    hourlyRateHint: 'Fills in the price of this room’s sessions on new invoices.',
+    perHour: (amount: string) => `${amount} an hour`,
+    noRate: 'No hourly rate',
+    orderFooter: 'Rooms appear in this order everywhere in the app.',
+    archive: 'Archive room',
+    archived: 'Archived',
+    archivedFooter: 'An archived room keeps its past sessions and can’t be booked.',
+    archivedToast: (name: string) => `${name} archived`,
+    restore: 'Restore',
+    restoreLabel: (name: string) => `Restore ${name}`,
+    empty: {
+        title: 'No rooms yet',
+        managerMessage: 'Add the rooms that clients can book, and the schedule starts here.',
+        staffMessage: 'An owner or manager can add the studio’s rooms.',
+    },
+};
