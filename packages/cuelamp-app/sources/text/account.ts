@@ -35,7 +35,7 @@ export const accountText = {
         title: 'Delete account',
         confirmLabel: `Type ${DELETE_CONFIRMATION} to confirm`,
         effectsTitle: 'What happens',
-        removed: { title: 'Your sign-in is deleted', subtitle: 'With your email, on every device and in every studio' },
+        removed: { title: 'Your sign-in is deleted', subtitle: 'With your email, in every studio' },
         ended: {
             title: 'Your work is handed back',
             subtitle: 'A running shift ends, and future sessions are unassigned',
@@ -48,6 +48,6 @@ export const accountText = {
         soleOwnerMessage:
             'A studio always needs an owner. Transfer ownership or delete the studio, then delete your account.',
         openStudio: 'Switch to this studio',
-        openStudioHint: 'Then come back here to transfer or delete it',
+        openStudioHint: 'To transfer or delete it',
     },
 };

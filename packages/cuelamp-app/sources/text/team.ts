@@ -41,7 +41,7 @@ export const teamText = {
         title: 'Invite someone',
         email: 'Email',
         emailPlaceholder: 'name@example.com',
-        footer: `They get a link by email. It works once and lasts ${INVITATION_LIFETIME_DAYS} days.`,
+        footer: `The emailed link works once and lasts ${INVITATION_LIFETIME_DAYS} days.`,
         submit: 'Send invitation',
         sent: (email: string) => `Invitation sent to ${email}`,
     },
@@ -92,7 +92,7 @@ export const teamText = {
     permissionGrid: {
         title: 'Permissions',
         byRole: 'By role',
-        footer: 'Owners always have every permission. Everyone can clock in, read the schedule and patch, and work checklists. Creating invoices takes both money permissions.',
+        footer: 'Owners always have every permission. Everyone can clock in, read the schedule and patch, and work checklists. Creating invoices needs both “See the studio’s money” and “Take payments”.',
         ownerNote: 'An owner always has every permission.',
         cellLabel: (role: string, permission: string) => `${role}: ${permission}`,
         byPerson: 'By person',
