@@ -1,7 +1,6 @@
 import { HEADERS, LIMITS, serverInfoEndpoint } from '@cuelamp/core';
 import fastifyCompress from '@fastify/compress';
 import { fastifyCookie } from '@fastify/cookie';
-import fastifyHelmet from '@fastify/helmet';
 import fastifyMultipart from '@fastify/multipart';
 import fastifySwagger from '@fastify/swagger';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
@@ -13,7 +12,7 @@ import type { Settings } from '../settings';
 import { registerCatalogRoutes } from './catalogRoutes';
 import { handleError } from './errorHandler';
 import { createRouter } from './router';
-import { registerWebApp } from './webApp';
+import { serveWebApp } from './webApp';
 
 const REQUEST_TIMEOUT_MS = 5 * 60_000;
 const COMPRESSION_THRESHOLD_BYTES = 4096;
@@ -30,17 +29,7 @@ export function createHttpServer(settings: Settings, logger: FastifyBaseLogger):
     });
 }
 
-async function registerPlugins(app: FastifyInstance, { PUBLIC_URL }: Settings): Promise<void> {
-    await app.register(fastifyHelmet, {
-        contentSecurityPolicy: {
-            directives: {
-                connectSrc: ["'self'", 'blob:', 'data:', PUBLIC_URL.replace(/^http/, 'ws')],
-                imgSrc: ["'self'", 'blob:', 'data:'],
-                upgradeInsecureRequests: null,
-            },
-        },
-        referrerPolicy: { policy: 'same-origin' },
-    });
+async function registerPlugins(app: FastifyInstance): Promise<void> {
     await app.register(fastifyCookie, { hook: false });
     await app.register(fastifyMultipart);
     await app.register(fastifyCompress, {
@@ -70,10 +59,13 @@ export async function registerHttpApi(
     app.setSerializerCompiler(() => JSON.stringify);
     app.setErrorHandler(handleError);
     app.addHook('onRequest', (_request, reply, done) => {
-        reply.raw.setHeader(HEADERS.serverTime, services.clock.getNow()).setHeader('cache-control', 'no-store');
+        reply.raw
+            .setHeader(HEADERS.serverTime, services.clock.getNow())
+            .setHeader('cache-control', 'no-store')
+            .setHeader('x-content-type-options', 'nosniff');
         done();
     });
-    await registerPlugins(app, settings);
+    await registerPlugins(app);
 
     app.get('/health', { schema: { hide: true } }, async (_request, reply) => {
         const isHealthy = await sql`select 1`.execute(database).then(Boolean, () => false);
@@ -89,5 +81,5 @@ export async function registerHttpApi(
     }));
     registerCatalogRoutes(router, context);
     for (const domain of DOMAINS) domain.registerRoutes?.(router, context);
-    await registerWebApp(app, webAppDirectory);
+    await app.register(serveWebApp, { directory: webAppDirectory, publicUrl: settings.PUBLIC_URL });
 }

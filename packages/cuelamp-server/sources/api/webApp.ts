@@ -1,4 +1,5 @@
 import { createNotFoundRefusal } from '@cuelamp/core';
+import fastifyHelmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
@@ -7,7 +8,20 @@ const HASHED_FILE_PATH = /[\\/](_expo|assets)[\\/]/;
 const NON_SCREEN_URL = /^\/(v1|_expo|assets)\//;
 
 /** Serves the exported browser app. Every other GET gets index.html, so that a screen's address survives a reload. */
-export async function registerWebApp(app: FastifyInstance, directory: string | undefined): Promise<void> {
+export async function serveWebApp(
+    app: FastifyInstance,
+    { directory, publicUrl }: { directory?: string; publicUrl: string },
+): Promise<void> {
+    await app.register(fastifyHelmet, {
+        contentSecurityPolicy: {
+            directives: {
+                connectSrc: ["'self'", 'blob:', 'data:', publicUrl.replace(/^http/, 'ws')],
+                imgSrc: ["'self'", 'blob:', 'data:'],
+                upgradeInsecureRequests: null,
+            },
+        },
+        referrerPolicy: { policy: 'same-origin' },
+    });
     if (directory) {
         await app.register(fastifyStatic, {
             root: directory,

@@ -6,6 +6,7 @@ import {
     toErrorBody,
     workspaceProfileType,
     type Change,
+    type Commit,
     type LiveEvents,
     type Refusal,
 } from '@cuelamp/core';
@@ -29,18 +30,41 @@ export function revokeSocket(socket: LiveSocket, reason: Refusal): void {
     socket.disconnect(true);
 }
 
-function deliverRevision(socket: LiveSocket, revision: number, changes: Change[], now: string): void {
-    const { access } = socket.data;
-    const { readContext } = access;
-    const member = listWrittenRecords(memberType, changes).find(({ id }) => id === readContext.actor.memberId);
-    const [profile] = listWrittenRecords(workspaceProfileType, changes);
-    if (member && !member.active) return revokeSocket(socket, createNonMemberRefusal());
+function haveSameChanges(left: Commit, right: Commit): boolean {
+    return (
+        left.changes.length === right.changes.length &&
+        left.changes.every(
+            ({ id, record }, index) => id === right.changes[index]?.id && record === right.changes[index].record,
+        )
+    );
+}
 
-    access.revision = revision;
-    readContext.now = now;
-    if (member) readContext.actor = toActor(member);
-    if (profile) Object.assign(readContext, { timezone: profile.timezone, weekStart: profile.weekStart });
-    socket.emit('commit', buildVisibleCommit(revision, changes, readContext));
+/** Applies a revision's changes of access to each socket, then sends it what it may read. */
+function deliverRevision(sockets: LiveSocket[], revision: number, changes: Change[], now: string): void {
+    const members = listWrittenRecords(memberType, changes);
+    const [profile] = listWrittenRecords(workspaceProfileType, changes);
+    // Sockets that see the same commit share one encoded message.
+    const messages: { commit: Commit; socketIds: string[] }[] = [];
+
+    for (const socket of sockets) {
+        const { access } = socket.data;
+        const { readContext } = access;
+        const member = members.find(({ id }) => id === readContext.actor.memberId);
+        if (member && !member.active) {
+            revokeSocket(socket, createNonMemberRefusal());
+            continue;
+        }
+        access.revision = revision;
+        readContext.now = now;
+        if (member) readContext.actor = toActor(member);
+        if (profile) Object.assign(readContext, { timezone: profile.timezone, weekStart: profile.weekStart });
+
+        const commit = buildVisibleCommit(revision, changes, readContext);
+        const message = messages.find((candidate) => haveSameChanges(candidate.commit, commit));
+        if (message) message.socketIds.push(socket.id);
+        else messages.push({ commit, socketIds: [socket.id] });
+    }
+    for (const { commit, socketIds } of messages) sockets[0]?.nsp.local.to(socketIds).emit('commit', commit);
 }
 
 /**
@@ -55,13 +79,17 @@ export function createWorkspaceChannel(resyncSocket: (socket: LiveSocket) => voi
         return [...sockets].filter((socket) => socket.data.access.revision < revision);
     }
 
-    function deliverAvailableRevisions(socket: LiveSocket, now: string): void {
-        while (socket.connected) {
-            const revision = socket.data.access.revision + 1;
-            const changes = delayedRevisions.get(revision);
-            if (!changes) return;
-            deliverRevision(socket, revision, changes, now);
-        }
+    /** Delivers `revision`, and then the delayed revisions that were waiting for it. */
+    function deliverAvailableRevisions(revision: number, now: string): void {
+        const changes = delayedRevisions.get(revision);
+        if (!changes) return;
+        deliverRevision(
+            [...sockets].filter((socket) => socket.data.access.revision === revision - 1),
+            revision,
+            changes,
+            now,
+        );
+        deliverAvailableRevisions(revision + 1, now);
     }
 
     /** Resyncs the sockets that have not reached `revision` after the reorder timeout. */
@@ -78,7 +106,7 @@ export function createWorkspaceChannel(resyncSocket: (socket: LiveSocket) => voi
 
     function publishRevision(revision: number, changes: Change[], now: string): void {
         delayedRevisions.set(revision, changes);
-        for (const socket of sockets) deliverAvailableRevisions(socket, now);
+        deliverAvailableRevisions(revision, now);
         expectRevision(revision);
     }
 

@@ -26,7 +26,12 @@ recordTypeParsers.setTypeParser(builtins.DATE, String);
 recordTypeParsers.setTypeParser(builtins.INT8, Number);
 
 export function createPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
-    const pool = new pg.Pool({ connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, ...config });
+    const pool = new pg.Pool({
+        connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+        keepAlive: true,
+        keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+        ...config,
+    });
     // Without both listeners, a lost connection is an unhandled 'error' event that ends the process.
     pool.on('error', (error) => logger.debug({ reason: error.message }, 'Idle database connection removed'));
     pool.on('connect', (client) =>

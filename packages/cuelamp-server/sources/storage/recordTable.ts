@@ -1,4 +1,6 @@
 import type { RecordType } from '@cuelamp/core';
+import { sql } from 'kysely';
+import type { Database } from './database';
 
 interface RecordTable {
     name: string;
@@ -27,7 +29,17 @@ export function getRecordTable(recordType: RecordType): RecordTable {
     return table;
 }
 
-/** Appends `value` to `parameters` and returns its placeholder. */
-export function addParameter(parameters: unknown[], value: unknown): string {
-    return `$${parameters.push(value)}`;
+const columnTypesByTable = new Map<string, Map<string, string>>();
+
+/** Returns the SQL type of each column, by column name. */
+export async function loadColumnTypes(database: Database, tableName: string): Promise<Map<string, string>> {
+    const cachedTypes = columnTypesByTable.get(tableName);
+    if (cachedTypes) return cachedTypes;
+    const { rows } = await sql<{ name: string; type: string }>`
+        select attname as name, atttypid::regtype::text as type from pg_attribute where attrelid = ${tableName}::regclass`.execute(
+        database,
+    );
+    const columnTypes = new Map(rows.map(({ name, type }) => [name, type]));
+    columnTypesByTable.set(tableName, columnTypes);
+    return columnTypes;
 }

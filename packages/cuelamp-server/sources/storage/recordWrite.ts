@@ -1,73 +1,71 @@
 import { getRecordType, type Change } from '@cuelamp/core';
-import { runPrepared, type Database } from './database';
+import { buildRequestSource, runBatched } from './batchedStatement';
+import type { Database } from './database';
 import type { EditLogRow } from './editLog';
-import { addParameter, getRecordTable } from './recordTable';
+import { getRecordTable } from './recordTable';
 
-/** Compiles the deletes, updates and inserts of one collection. Each joins `workspace`, so it runs only if that matched. */
-function compileWrites(collection: string, changes: Change[], parameters: unknown[]): string[] {
+const REQUEST_SOURCE =
+    buildRequestSource(`"workspaceId" uuid, "expectedRevision" bigint, "rowsByWrite" json, revision bigint,
+    "memberId" uuid, "idempotencyKey" uuid, name text, summary text, changes json, "subjectIds" uuid[], refusal json,
+    "editedAt" timestamptz, "receivedAt" timestamptz`);
+
+/** SQL text by the write keys that it serves. */
+const statementsByWriteKeys = new Map<string, string>();
+
+/** Identifies one operation on one table, such as "insert shifts". */
+function getWriteKey({ collection, before, after }: Change): string {
+    if (!after) return `delete ${collection}`;
+    return `${before ? 'update' : 'insert'} ${collection}`;
+}
+
+function compileWrite(writeKey: string): string {
+    const [operation, collection = ''] = writeKey.split(' ');
     const { name, columns, columnList } = getRecordTable(getRecordType(collection));
+    const source = `accepted, list_json_elements(accepted."rowsByWrite"->'${writeKey}') row_json,
+        json_populate_record(null::${name}, row_json) source`;
     const sourceColumns = [...columns.values()].map((column) => `source."${column}"`).join(', ');
+    if (operation === 'insert')
+        return `insert into ${name} (workspace_id, ${columnList}) select accepted."workspaceId", ${sourceColumns} from ${source}`;
 
-    function compileSource(batch: Change[]): string {
-        const rows = batch.map(({ after }) =>
-            Object.fromEntries(Object.entries(after ?? {}).map(([field, value]) => [columns.get(field), value])),
-        );
-        return `jsonb_populate_recordset(null::${name}, ${addParameter(parameters, JSON.stringify(rows))}) source`;
-    }
-    function compileTargetFilter(batch: Change[]): string {
-        return `target.workspace_id = $1 and target.id = any(${addParameter(
-            parameters,
-            batch.map(({ id }) => id),
-        )})`;
-    }
+    const isTarget = 'target.workspace_id = accepted."workspaceId" and target.id = source.id';
+    if (operation === 'delete') return `delete from ${name} target using ${source} where ${isTarget}`;
+    return `update ${name} target set (${columnList}) = (${sourceColumns}) from ${source} where ${isTarget}`;
+}
 
-    const deletes = changes.filter(({ after }) => !after);
-    const updates = changes.filter(({ before, after }) => before && after);
-    const inserts = changes.filter(({ before }) => !before);
-    const statements: string[] = [];
-    if (deletes.length > 0)
-        statements.push(`delete from ${name} target using workspace where ${compileTargetFilter(deletes)}`);
-    if (updates.length > 0) {
-        statements.push(`update ${name} target set (${columnList}) = (${sourceColumns})
-            from workspace, ${compileSource(updates)} where ${compileTargetFilter(updates)} and target.id = source.id`);
-    }
-    if (inserts.length > 0) {
-        statements.push(`insert into ${name} (workspace_id, ${columnList})
-            select workspace.id, ${sourceColumns} from workspace, ${compileSource(inserts)}`);
-    }
-    return statements;
+function compileStatement(writeKeys: string[]): string {
+    // SKIP LOCKED keeps one locked workspace from delaying the others in its batch.
+    return `with accepted as (
+            select candidate.* from (select distinct on ("workspaceId") batch_index, request.* from ${REQUEST_SOURCE}) candidate,
+                lateral (select from workspaces where id = candidate."workspaceId" and revision = candidate."expectedRevision" for no key update skip locked) workspace
+        ), new_revision as (
+            update workspaces set revision = accepted.revision from accepted where id = accepted."workspaceId"
+        ), log as (
+            insert into edit_log (workspace_id, revision, member_id, idempotency_key, name, summary, changes, subject_ids, refusal, edited_at, received_at)
+            select "workspaceId", revision, "memberId", "idempotencyKey", name, summary, changes, "subjectIds", refusal, "editedAt", "receivedAt" from accepted
+        ) ${writeKeys.map((writeKey, index) => `, write_${index} as (${compileWrite(writeKey)})`).join('')}
+        select batch_index from accepted`;
+}
+
+function getStatement(writeKeys: string[]): string {
+    const cacheKey = writeKeys.join();
+    const text = statementsByWriteKeys.get(cacheKey) ?? compileStatement(writeKeys);
+    statementsByWriteKeys.set(cacheKey, text);
+    return text;
+}
+
+function toTableRow({ collection, id, after }: Change): object {
+    const { columns } = getRecordTable(getRecordType(collection));
+    return Object.fromEntries(Object.entries(after ?? { id }).map(([field, value]) => [columns.get(field), value]));
 }
 
 /**
- * Writes the workspace revision, the changed records and the log row in one atomic statement.
- * Writes nothing and returns false unless the workspace is still at `expectedRevision`.
+ * Writes the workspace revision, the changed records and the log row in one atomic statement. Writes nothing and
+ * returns false when the workspace is past `expectedRevision` or locked by another transaction.
  * The parts run in no defined order, so a constraint that two of them touch must be DEFERRABLE.
  */
 export async function writeEdit(database: Database, row: EditLogRow, expectedRevision: number): Promise<boolean> {
-    const parameters: unknown[] = [row.workspaceId, expectedRevision, row.revision];
-    const logValues = [
-        row.memberId,
-        row.idempotencyKey,
-        row.name,
-        row.summary,
-        JSON.stringify(row.changes),
-        row.subjectIds,
-        row.refusal,
-        row.editedAt,
-        row.receivedAt,
-    ].map((value) => addParameter(parameters, value));
-    const collections = [...new Set(row.changes.map(({ collection }) => collection))].sort();
-    const writes = collections.flatMap((collection) =>
-        compileWrites(
-            collection,
-            row.changes.filter((change) => change.collection === collection),
-            parameters,
-        ),
-    );
-
-    const text = `with workspace as (update workspaces set revision = $3 where id = $1 and revision = $2 returning id, revision)
-        ${writes.map((statement, index) => `, write_${index} as (${statement})`).join('')}
-        insert into edit_log (workspace_id, revision, member_id, idempotency_key, name, summary, changes, subject_ids, refusal, edited_at, received_at)
-        select id, revision, ${logValues.join(', ')} from workspace returning revision`;
-    return (await runPrepared(database, text, parameters)).length > 0;
+    const rowsByWrite: Record<string, object[]> = {};
+    for (const change of row.changes) (rowsByWrite[getWriteKey(change)] ??= []).push(toTableRow(change));
+    const text = getStatement(Object.keys(rowsByWrite).sort());
+    return (await runBatched(database, text, { ...row, expectedRevision, rowsByWrite })).length > 0;
 }

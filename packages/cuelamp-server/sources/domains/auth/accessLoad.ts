@@ -9,7 +9,8 @@ import {
     type ReadContext,
 } from '@cuelamp/core';
 import { hashSecret } from '../../security/secrets';
-import { runPrepared, type Database } from '../../storage/database';
+import { buildRequestSource, runBatched } from '../../storage/batchedStatement';
+import type { Database } from '../../storage/database';
 import type { EditLogRow } from '../../storage/editLog';
 
 const TOKEN_LIFETIME_MS = 90 * DAY_MS;
@@ -41,15 +42,15 @@ type MembershipColumns = Actor &
     Pick<WorkspaceAccess, 'revision' | 'storedResponse'>;
 
 const WORKSPACE_ACCESS_QUERY = `
-    select token.id as token_id, token.user_id, token.last_used_at, member.id as member_id, member.role, member.permissions,
-        workspace.revision, profile.timezone, profile.week_start,
-        (select json_build_object('name', log.name, 'revision', log.revision, 'changes', log.changes, 'refusal', log.refusal)
-            from edit_log log where log.workspace_id = $3 and log.member_id = member.id and log.idempotency_key = $4) as stored_response
-    from auth_tokens token
-    left join members member on member.user_id = token.user_id and member.workspace_id = $3 and member.active
-    left join workspaces workspace on workspace.id = $3
-    left join workspace_profiles profile on profile.workspace_id = $3
-    where token.token_hash = $1 and token.last_used_at > $2`;
+    select batch_index, token.id as token_id, token.user_id, token.last_used_at,
+        member.id as member_id, member.role, member.permissions, workspace.revision, profile.timezone, profile.week_start,
+        (select json_build_object('name', name, 'revision', revision, 'changes', changes, 'refusal', refusal) from edit_log
+            where workspace_id = "workspaceId" and member_id = member.id and idempotency_key = "idempotencyKey") as stored_response
+    from ${buildRequestSource('"tokenHash" text, "expiryCutoff" timestamptz, "workspaceId" uuid, "idempotencyKey" uuid')}
+    join auth_tokens token on token.token_hash = "tokenHash" and token.last_used_at > "expiryCutoff"
+    left join members member on member.user_id = token.user_id and member.workspace_id = "workspaceId" and member.active
+    left join workspaces workspace on workspace.id = "workspaceId"
+    left join workspace_profiles profile on profile.workspace_id = "workspaceId" and profile.id = "workspaceId"`;
 
 /** A token last used at or before the returned instant has expired. */
 export function getTokenExpiryCutoff(now: string): string {
@@ -87,11 +88,16 @@ export async function loadWorkspaceAccess(
     now: string,
     idempotencyKey: string | null = null,
 ): Promise<WorkspaceAccess> {
-    const parameters = [hashSecret(credential.token), getTokenExpiryCutoff(now), workspaceId, idempotencyKey];
-    const rows = await runPrepared<TokenRow & (MembershipColumns | { memberId: null })>(
+    const request = {
+        tokenHash: hashSecret(credential.token),
+        expiryCutoff: getTokenExpiryCutoff(now),
+        workspaceId,
+        idempotencyKey,
+    };
+    const rows = await runBatched<TokenRow & (MembershipColumns | { memberId: null })>(
         database,
         WORKSPACE_ACCESS_QUERY,
-        parameters,
+        request,
     );
     const row = await acceptToken(database, rows[0], credential, now);
     if (row.memberId === null) throw createNonMemberRefusal();

@@ -1,6 +1,10 @@
 create extension if not exists btree_gist;
 create extension if not exists pg_trgm;
 
+-- json_array_elements with an estimate of one row instead of 100, so that joins against it use indexes.
+create function list_json_elements(elements json) returns setof json language plpgsql immutable rows 1
+as $$ begin return query select json_array_elements(elements); end $$;
+
 create table workspaces (
     id uuid primary key,
     revision bigint not null
