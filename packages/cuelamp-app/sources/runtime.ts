@@ -2,6 +2,8 @@ import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import { loadAuthSession, type AuthSession, type AuthState } from '@/auth/authSession';
 import type { DeviceServices } from '@/device/deviceServices';
+import { startShiftTracker, type ShiftTracker } from '@/lockScreen/shiftTracker';
+import { loadReminderPreferences, type ReminderPreferencesStore } from '@/reminders/reminderPreferences';
 import { loadServerClock, type ServerClock } from '@/sync/serverClock';
 
 /** The state that lives as long as the app does. */
@@ -9,13 +11,20 @@ export interface Runtime {
     device: DeviceServices;
     clock: ServerClock;
     auth: AuthSession;
+    reminderPreferences: ReminderPreferencesStore;
+    shiftTracker: ShiftTracker;
 }
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 
 export async function loadRuntime(device: DeviceServices): Promise<Runtime> {
     const clock = await loadServerClock(device.storage);
-    return { device, clock, auth: await loadAuthSession(device, clock) };
+    const [auth, reminderPreferences] = await Promise.all([
+        loadAuthSession(device, clock),
+        loadReminderPreferences(device),
+    ]);
+    const dependencies = { device, clock, auth, reminderPreferences };
+    return { ...dependencies, shiftTracker: await startShiftTracker(dependencies) };
 }
 
 export function useRuntime(): Runtime {

@@ -1,4 +1,6 @@
 import type { KeyValueStorage, TabCoordinator } from '@/sync/storage';
+import type { LockScreen } from './lockScreen';
+import type { Notifier } from './notifier';
 
 export interface SecureTokenStore {
     readToken(): Promise<string | null>;
@@ -27,6 +29,8 @@ export interface DeviceServices {
     watchNetwork(listener: (isConnected: boolean) => void): () => void;
     /** Downloads a file, then opens the share sheet on a phone or saves it in a browser. */
     shareFile(download: FileDownload): Promise<void>;
+    lockScreen?: LockScreen;
+    notifier?: Notifier;
     tabs?: TabCoordinator;
     setWindowTitle?(title: string): void;
 }

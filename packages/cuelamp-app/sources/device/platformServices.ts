@@ -4,7 +4,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { ConnectionError } from '@/sync/apiClient';
 import type { DeviceServices, FileDownload } from './deviceServices';
+import { createNativeLockScreen } from './nativeLockScreen';
 import { watchNetwork } from './network';
+import { createPhoneNotifier } from './phoneNotifier';
 import { secureTokenStore } from './secureTokenStore';
 
 async function shareFile({ url, headers, fileName }: FileDownload): Promise<void> {
@@ -29,5 +31,7 @@ export function createPlatformServices(): DeviceServices {
         deviceName: modelName ?? 'Phone',
         watchNetwork,
         shareFile,
+        lockScreen: createNativeLockScreen(),
+        notifier: createPhoneNotifier(),
     };
 }

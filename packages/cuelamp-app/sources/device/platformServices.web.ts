@@ -3,6 +3,7 @@ import { osName } from 'expo-device';
 import { delMany, getMany, keys, set } from 'idb-keyval';
 import { ConnectionError, readRefusal } from '@/sync/apiClient';
 import type { KeyValueStorage, TabCoordinator } from '@/sync/storage';
+import { createBrowserNotifier } from './browserNotifier';
 import type { DeviceServices, FileDownload } from './deviceServices';
 import { watchNetwork } from './network';
 
@@ -49,6 +50,7 @@ export function createPlatformServices(): DeviceServices {
         deviceName: osName ? `Browser on ${osName}` : 'Browser',
         watchNetwork,
         shareFile,
+        notifier: createBrowserNotifier(),
         tabs,
         setWindowTitle(title) {
             document.title = title;
