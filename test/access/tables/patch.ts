@@ -25,6 +25,7 @@ export const table: AccessTable = {
         'POST saved-patches': PATCH_EDITORS,
         'POST saved-patches/{id}/recall': PATCH_EDITORS,
         'DELETE saved-patches/{id}': PATCH_EDITORS,
+        'GET rooms/{id}/patch-sheet': EVERY_ROLE,
     },
     liveEvents: { devices: EVERY_ROLE, ports: EVERY_ROLE, connections: EVERY_ROLE, 'saved-patches': EVERY_ROLE },
 };

@@ -1,45 +1,57 @@
 import { z } from 'zod';
-import { defineEdit } from '../edits/edit';
+import { defineEdit, type Decision, type EditContext } from '../edits/edit';
 import { idSchema } from '../fields';
 import { formatCount } from '../plural';
+import type { Reading } from '../records/reads';
 import { createCablesSchema } from './connection';
 import { canEditPatch } from './device';
-import { getPort, getPortDevice, type PatchGraph } from './patchGraph';
-import { loadCableGraph } from './patchGraphLoad';
+import { formatPortName, getPort, getPortDevice, listConnectedPorts, type PatchGraph } from './patchGraph';
+import { loadCableGraph, type CableEnds } from './patchGraphLoad';
 import type { Port } from './port';
 import { assignSources, type SourceAssignment } from './sourceAssignment';
 
-/** "Console · Direct 1 – Direct 8", or "3 devices" for ports of several. */
-function describePorts(graph: PatchGraph, ports: Port[]): string {
-    const deviceCount = new Set(ports.map(({ deviceId }) => deviceId)).size;
-    const [firstPort, lastPort] = [ports[0], ports.at(-1)];
-    if (!firstPort || !lastPort || deviceCount > 1) return formatCount(deviceCount, 'device');
-    const labels = firstPort === lastPort ? firstPort.label : `${firstPort.label} – ${lastPort.label}`;
-    return `${getPortDevice(graph, firstPort).name} · ${labels}`;
+/** "Console", "Console and Interface" or "3 devices". */
+function describeDevices(graph: PatchGraph, ports: Port[]): string {
+    const deviceNames = new Set(ports.map((port) => getPortDevice(graph, port).name));
+    return deviceNames.size > 2 ? formatCount(deviceNames.size, 'device') : [...deviceNames].join(' and ');
+}
+
+function summarizeAssignment(graph: PatchGraph, { input, output }: SourceAssignment): string {
+    const inputName = formatPortName(graph, input);
+    const previousSource = listConnectedPorts(graph, input).find(({ id }) => id !== output?.id);
+    const previousName = previousSource && formatPortName(graph, previousSource);
+    if (!output) return previousName ? `Disconnect ${previousName} from ${inputName}` : `Disconnect ${inputName}`;
+    return `Connect ${formatPortName(graph, output)} to ${inputName}${previousName ? `, replacing ${previousName}` : ''}`;
 }
 
 function summarizeAssignments(graph: PatchGraph, assignments: SourceAssignment[]): string {
+    if (assignments[0] && assignments.length === 1) return summarizeAssignment(graph, assignments[0]);
     const inputs = assignments.map(({ input }) => input);
     const outputs = assignments.flatMap(({ output }) => output ?? []);
-    return outputs.length === inputs.length
-        ? `Connect ${formatCount(inputs.length, 'cable')} from ${describePorts(graph, outputs)} to ${describePorts(graph, inputs)}`
-        : `${outputs.length === 0 ? 'Disconnect' : 'Repatch'} ${formatCount(inputs.length, 'input')} on ${describePorts(graph, inputs)}`;
+    const destination = describeDevices(graph, inputs);
+    if (outputs.length === inputs.length)
+        return `Connect ${formatCount(inputs.length, 'cable')} from ${describeDevices(graph, outputs)} to ${destination}`;
+    return `${outputs.length === 0 ? 'Disconnect' : 'Repatch'} ${formatCount(inputs.length, 'input')} on ${destination}`;
 }
 
-/** Sets the sources of several inputs at once, such as a run or the undo of one. A null `fromPortId` disconnects. */
+/** The rule of every edit that names cables by their ports. A null `fromPortId` disconnects the input. */
+export function* updateConnections(cables: (CableEnds & { id?: string })[], context: EditContext): Reading<Decision> {
+    const graph = yield* loadCableGraph(cables);
+    const assignments = cables.map(({ id, fromPortId, toPortId }) => ({
+        input: getPort(graph, toPortId),
+        output: fromPortId ? getPort(graph, fromPortId) : null,
+        connectionId: id,
+    }));
+    return assignSources(graph, assignments, summarizeAssignments(graph, assignments), context);
+}
+
+/** Sets the sources of several inputs at once, such as a run or an undo. */
 export const connectionsUpdateEdit = defineEdit({
     name: 'connections.update',
-    title: 'Repatch several inputs',
+    title: 'Repatch inputs',
     method: 'PATCH',
     path: 'connections',
     input: z.object({ cables: createCablesSchema(idSchema.nullable()).min(1, 'Choose at least one input.') }),
     isAllowed: canEditPatch,
-    *decide({ cables }, context) {
-        const graph = yield* loadCableGraph(cables);
-        const assignments = cables.map(({ fromPortId, toPortId }) => ({
-            input: getPort(graph, toPortId),
-            output: fromPortId ? getPort(graph, fromPortId) : null,
-        }));
-        return assignSources(graph, assignments, summarizeAssignments(graph, assignments), context);
-    },
+    decide: ({ cables }, context) => updateConnections(cables, context),
 });

@@ -24,14 +24,16 @@ export function toDeviceKind(kind: string): DeviceKind {
 }
 
 /** The ports of one signal as typed into a form. `parsePortLabels` reads `inputs` and `outputs`. */
-export interface PortGroupText {
+interface PortGroupText {
     inputs: string;
     outputs: string;
     /** Pairs the nth input with the nth output. */
     isPaired: boolean;
 }
 
-export const STARTING_PORTS: Record<DeviceKind, Partial<Record<PortSignal, Partial<PortGroupText>>>> = {
+export type PortGroupsText = Record<PortSignal, PortGroupText>;
+
+const STARTING_PORTS: Record<DeviceKind, Partial<Record<PortSignal, Partial<PortGroupText>>>> = {
     microphone: { analog: { outputs: 'Out' } },
     instrument: { analog: { outputs: 'Out L, Out R' }, midi: { inputs: 'MIDI in', outputs: 'MIDI out' } },
     panel: { analog: { inputs: 'Mic 1–12', outputs: 'Tie 1–12', isPaired: true } },
@@ -51,3 +53,18 @@ export const STARTING_PORTS: Record<DeviceKind, Partial<Record<PortSignal, Parti
     patchbay: { analog: { inputs: 'In 1–48', outputs: 'Out 1–48', isPaired: true } },
     other: {},
 };
+
+export function getStartingPorts(kind: DeviceKind): PortGroupsText {
+    const getGroup = (signal: PortSignal) => ({
+        inputs: '',
+        outputs: '',
+        isPaired: false,
+        ...STARTING_PORTS[kind][signal],
+    });
+    return {
+        analog: getGroup('analog'),
+        digital: getGroup('digital'),
+        midi: getGroup('midi'),
+        other: getGroup('other'),
+    };
+}

@@ -108,6 +108,14 @@ export function toCable(port: Port, otherPort: Port): Cable {
     return port.direction === 'output' ? { output: port, input: otherPort } : { output: otherPort, input: port };
 }
 
+export function toCableIds({ output, input }: Cable): Pick<Connection, 'fromPortId' | 'toPortId'> {
+    return { fromPortId: output.id, toPortId: input.id };
+}
+
+export function isCableConnected(graph: PatchGraph, { output, input }: Cable): boolean {
+    return graph.connectionsByInputId.get(input.id)?.fromPortId === output.id;
+}
+
 /** "Preamp rack · Mic 1". */
 export function formatPortName(graph: PatchGraph, port: Port): string {
     return `${getPortDevice(graph, port).name} · ${port.label}`;

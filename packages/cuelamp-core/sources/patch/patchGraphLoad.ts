@@ -4,7 +4,7 @@ import { deviceType } from './device';
 import { buildPatchGraph, type PatchGraph } from './patchGraph';
 import { portType, type Port } from './port';
 
-interface CableEnds {
+export interface CableEnds {
     fromPortId: string | null;
     toPortId: string;
 }

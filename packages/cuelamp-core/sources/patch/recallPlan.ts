@@ -9,6 +9,8 @@ export interface RecallPlan {
     unchangedCables: Cable[];
     /** Saved cables with an end that was deleted or that now carries another signal. */
     skippedCables: SavedCable[];
+    /** There is nothing to pull or to add. */
+    isCurrent: boolean;
 }
 
 export function planRecall(graph: PatchGraph, savedPatch: Pick<SavedPatch, 'roomId' | 'cables'>): RecallPlan {
@@ -33,5 +35,6 @@ export function planRecall(graph: PatchGraph, savedPatch: Pick<SavedPatch, 'room
         // The far input of a tie line may be fed by a cable that has no end in this room.
         if (currentSource) cablesToPull.set(input.id, { output: currentSource, input });
     }
-    return { cablesToPull: [...cablesToPull.values()], cablesToAdd, unchangedCables, skippedCables };
+    const isCurrent = cablesToPull.size === 0 && cablesToAdd.length === 0;
+    return { cablesToPull: [...cablesToPull.values()], cablesToAdd, unchangedCables, skippedCables, isCurrent };
 }
