@@ -144,7 +144,7 @@ export const patchText = {
     path: {
         title: 'Signal path',
         open: (stages: string[]) => `Signal path: ${stages.join(', then ')}`,
-        hiddenCount: (count: number) => `${count} more`,
+        hiddenCount: (count: number) => formatCount(count, 'more device'),
         splitFrom: (name: string) => `Split from ${name}`,
         feedCount: (count: number) => `Feeds ${count}`,
         loop: 'Loop',
@@ -176,6 +176,7 @@ export const patchText = {
         saveAs: 'Save as',
         kinds: { named: 'By name', default: 'Default', session: 'Session' } satisfies Record<SavedPatchKind, string>,
         namePlaceholder: 'Drum tracking',
+        chooseSession: 'Which session is it for?',
         noSessions: 'No sessions in this room around now',
         defaultHint: 'The default is how the room is left between sessions.',
         done: 'Patch saved',

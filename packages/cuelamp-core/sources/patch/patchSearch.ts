@@ -33,11 +33,22 @@ function parseSearchTerms(search: string): string[] {
     return normalizeText(search).match(/ \d+|[^\s\d]+/g) ?? [];
 }
 
+/** Each part of the device's name matches one term, so "preamp 3 line 3" leaves "line 3" for its ports. */
+function listUnmatchedTerms(device: Device, terms: string[]): string[] {
+    const unmatchedTerms: string[] = [];
+    let remainingText = getSearchText(device);
+    for (const term of terms) {
+        if (remainingText.includes(term)) remainingText = remainingText.replace(term, '·');
+        else unmatchedTerms.push(term);
+    }
+    return unmatchedTerms;
+}
+
 /** Keeps the ports whose label and device contain every word of `search`, and devices that match by themselves. */
 export function searchDevicePorts(groups: DevicePorts[], search: string): (DevicePorts & { isDeviceMatch: boolean })[] {
     const terms = parseSearchTerms(search);
     return groups.flatMap(({ device, ports }) => {
-        const portTerms = terms.filter((term) => !getSearchText(device).includes(term));
+        const portTerms = listUnmatchedTerms(device, terms);
         const matchingPorts = ports.filter((port) => portTerms.every((term) => getSearchText(port).includes(term)));
         const isDeviceMatch = portTerms.length === 0;
         return isDeviceMatch || matchingPorts.length > 0 ? { device, ports: matchingPorts, isDeviceMatch } : [];

@@ -4,8 +4,11 @@ import { Refusal } from '../refusal';
 import { PORT_LIMIT_MESSAGE } from './port';
 
 const ENTRY_SEPARATOR = /[,;\n\t]/;
-/** A number, a dash or a word for one, an optional repeated name, and a number: "1-24", "1 to 24", "1 – Line 24". */
-const RANGE = /(\d+) ?(?:[-\u2010-\u2015\u2212~…]+|\.{2,}|to|thru|through) ?(\D*?)(\d+)/gi;
+const DASH = String.raw` ?(?:[-\u2010-\u2015\u2212~…]+|\.{2,}|to|thru|through) ?`;
+/** "1-24", "01 – 24" or "1 to 24". */
+const RANGE = new RegExp(String.raw`(\d+)${DASH}(\d+)`, 'i');
+/** The start of a range that repeats its name, such as "Line 1 – Line 24". */
+const REPEATED_NAME = new RegExp(String.raw`^(.*\D)(\d+)${DASH}\1(?=\d)`, 'i');
 
 function createLabelRefusal(message: string): Refusal {
     return new Refusal('invalid_input', message, { status: 400 });
@@ -13,15 +16,10 @@ function createLabelRefusal(message: string): Refusal {
 
 /** Expands one entry, such as "Line 1-24" or "Word clock". Leading zeros of the first number set the width. */
 function expandEntry(entry: string): string[] {
-    const [match, secondMatch] = [...entry.matchAll(RANGE)];
-    if (!match) return [entry];
-    if (secondMatch) throw createLabelRefusal(`“${entry}” has two ranges. Put a comma between them.`);
-
-    const [rangeText, firstDigits = '', repeatedName = '', lastDigits = ''] = match;
-    const prefix = entry.slice(0, match.index);
-    const suffix = entry.slice(match.index + rangeText.length);
-    // In "Mic 1 - U87" the dash separates two names, not the ends of a range.
-    if (!prefix.trim().toLowerCase().endsWith(repeatedName.trim().toLowerCase())) return [entry];
+    const shortEntry = entry.replace(REPEATED_NAME, '$1$2-');
+    const [prefix = '', firstDigits, lastDigits, suffix = '', ...rest] = shortEntry.split(RANGE);
+    if (!firstDigits || !lastDigits) return [entry];
+    if (rest.length > 0) throw createLabelRefusal(`“${entry}” has two ranges. Put a comma between them.`);
 
     const [first, last] = [Number(firstDigits), Number(lastDigits)];
     if (last < first) throw createLabelRefusal(`“${entry}” runs backwards. Put the lower number first.`);

@@ -59,8 +59,8 @@ function PatchChangeList({ room }: { room: Room }) {
                 return (
                     <Row
                         leading={member && <Initials id={member.id} name={member.displayName} />}
-                        title={summary}
-                        subtitle={joinDetails(member?.displayName, formatTime(editedAt))}
+                        title={joinDetails(member?.displayName, formatTime(editedAt))}
+                        subtitle={summary}
                     />
                 );
             }}

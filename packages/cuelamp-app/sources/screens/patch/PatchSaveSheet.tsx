@@ -81,7 +81,7 @@ export function PatchSaveSheet({ room, savedPatches, onClose }: PatchSaveSheetPr
             )}
             {kind === 'default' && <Callout tone="blue" icon="information-circle" message={text.defaultHint} />}
             {kind === 'session' && (
-                <FieldFrame label={text.kinds.session} error={formState.errors.sessionId?.message}>
+                <FieldFrame label={text.chooseSession} error={formState.errors.sessionId?.message}>
                     <SessionChoices roomId={room.id} sessionId={sessionId} onChange={setSessionId} />
                 </FieldFrame>
             )}

@@ -1,29 +1,20 @@
-import {
-    canEditPatch,
-    planRecall,
-    savedPatchDeleteEdit,
-    savedPatchType,
-    type Cable,
-    type RecallPlan,
-    type SavedPatch,
-} from '@cuelamp/core';
-import { useMemo } from 'react';
+import { canEditPatch, planRecall, savedPatchDeleteEdit, savedPatchType, type SavedPatch } from '@cuelamp/core';
+import { useMemo, useState } from 'react';
+import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import { ListScreen, type ListSection } from '@/components/ListScreen';
-import { Row, type RowProps } from '@/components/Row';
+import { ListScreen } from '@/components/ListScreen';
+import { Row } from '@/components/Row';
 import { useAction } from '@/hooks/useAction';
 import type { ScreenParams } from '@/navigation/appArea';
 import { useRecord } from '@/sync/useRecords';
 import { useMembership } from '@/sync/WorkspaceProvider';
 import { patchText } from '@/text/patch';
 import { MissingRecordScreen } from './MissingRecordScreen';
-import { describePort } from './portDescriptions';
+import { buildRecallSections, type RecallStep } from './recallSections';
 import { RecallSummary } from './RecallSummary';
 import { useDeleteAction } from './useDeleteAction';
 import { usePatch, type PatchState } from './usePatch';
 import { useSavePatch } from './useSavePatch';
-
-const text = patchText.recall;
 
 const STEP_ICONS = {
     toPull: { icon: 'remove-circle-outline', iconColor: 'red' },
@@ -32,31 +23,21 @@ const STEP_ICONS = {
     inPlace: { icon: 'checkmark-circle-outline', iconColor: 'secondary' },
 } as const;
 
-type CableSection = ListSection<{ id: string; rowProps: RowProps }>;
-
-function buildSection(
-    step: keyof typeof STEP_ICONS,
-    cables: { toPortId: string; fromName: string; toName: string }[],
-): CableSection {
-    const items = cables.map(({ toPortId, fromName, toName }) => ({
-        id: toPortId,
-        rowProps: { ...STEP_ICONS[step], title: fromName, subtitle: text.to(toName) },
-    }));
-    return { key: step, title: text[step], accessory: patchText.cableCount(cables.length), items };
-}
-
-function buildSections(patch: PatchState, plan: RecallPlan, roomId: string): CableSection[] {
-    const addNames = ({ output, input }: Cable) => ({
-        toPortId: input.id,
-        fromName: describePort(patch, output, roomId),
-        toName: describePort(patch, input, roomId),
-    });
-    return [
-        buildSection('toPull', plan.cablesToPull.map(addNames)),
-        buildSection('toAdd', plan.cablesToAdd.map(addNames)),
-        buildSection('skipped', plan.skippedCables),
-        buildSection('inPlace', plan.unchangedCables.map(addNames)),
-    ];
+/** A cable to pull or to add can be ticked off while working at the rack. The tick is not saved. */
+function RecallStepRow({ step, isChecked, onToggle }: { step: RecallStep; isChecked: boolean; onToggle(): void }) {
+    const rowProps = { ...STEP_ICONS[step.status], title: step.fromName, subtitle: patchText.recall.to(step.toName) };
+    if (step.status === 'skipped' || step.status === 'inPlace') return <Row {...rowProps} />;
+    return (
+        <Row
+            {...rowProps}
+            titleColor={isChecked ? 'secondary' : undefined}
+            trailing={
+                isChecked ? <Icon name="checkbox" color="green" /> : <Icon name="square-outline" color="secondary" />
+            }
+            selection={{ role: 'checkbox', isChecked }}
+            onPress={onToggle}
+        />
+    );
 }
 
 function SavedPatchDetail({ savedPatch }: { savedPatch: SavedPatch }) {
@@ -64,7 +45,8 @@ function SavedPatchDetail({ savedPatch }: { savedPatch: SavedPatch }) {
     const patch = usePatch();
     const canEdit = canEditPatch(useMembership());
     const plan = useMemo(() => planRecall(patch.graph, savedPatch), [patch.graph, savedPatch]);
-    const sections = useMemo(() => buildSections(patch, plan, roomId), [patch, plan, roomId]);
+    const sections = useMemo(() => buildRecallSections(patch, plan, roomId), [patch, plan, roomId]);
+    const [checkedSteps, setCheckedSteps] = useState<Record<string, boolean>>({});
 
     const savePatch = useSavePatch();
     const [replacePatch] = useAction(() => savePatch(savedPatch, savedPatch));
@@ -99,7 +81,13 @@ function SavedPatchDetail({ savedPatch }: { savedPatch: SavedPatch }) {
             }
             header={<RecallSummary savedPatch={savedPatch} plan={plan} />}
             sections={sections}
-            renderRow={({ rowProps }) => <Row {...rowProps} />}
+            renderRow={(step) => (
+                <RecallStepRow
+                    step={step}
+                    isChecked={checkedSteps[step.id] ?? false}
+                    onToggle={() => setCheckedSteps({ ...checkedSteps, [step.id]: !checkedSteps[step.id] })}
+                />
+            )}
         />
     );
 }

@@ -1,6 +1,5 @@
 import { addDays, getDayRange, sessionList, toLocalDate } from '@cuelamp/core';
 import { useState } from 'react';
-import { ChoiceRow } from '@/components/ChoiceRow';
 import { ReadState } from '@/components/ReadState';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
@@ -33,11 +32,13 @@ export function SessionChoices({ roomId, sessionId, onChange }: SessionChoicesPr
             <ReadState reads={[read]}>
                 {sessions.length === 0 && <Row title={patchText.saved.noSessions} titleColor="secondary" />}
                 {sessions.slice(0, rowCount).map(({ id, clientName, start, end }) => (
-                    <ChoiceRow
+                    <Row
                         key={id}
+                        icon={id === sessionId ? 'radio-button-on' : 'radio-button-off'}
+                        iconColor={id === sessionId ? 'blue' : 'secondary'}
                         title={clientName}
                         subtitle={joinDetails(formatDay(toLocalDate(start, timezone)), formatTimeRange(start, end))}
-                        isSelected={id === sessionId}
+                        selection={{ role: 'radio', isChecked: id === sessionId }}
                         onPress={() => onChange(id)}
                     />
                 ))}

@@ -23,8 +23,9 @@ export function useDeleteAction({ edit, id, name, message }: DeleteActionOptions
         const title = patchText.deletion.title(name);
         if (!(await requestConfirmation({ title, message, confirmLabel: commonText.delete, isDestructive: true })))
             return;
-        await submitEdit(edit, { id });
+        // Leaving first keeps the screen from flashing its missing-record state.
         goBack();
+        await submitEdit(edit, { id });
         showToast(patchText.deletion.done(name));
     });
     return deleteRecord;
