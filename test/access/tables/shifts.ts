@@ -10,6 +10,7 @@ export const table: AccessTable = {
         'PATCH shifts/{id}': OWNER_AND_MANAGER,
         'POST shifts/{id}/void': OWNER_AND_MANAGER,
         'POST members/{memberId}/shifts': OWNER_AND_MANAGER,
+        'GET timesheets/export': OWNER_AND_MANAGER,
 
         'GET shift-corrections': EVERY_ROLE,
         'GET shift-corrections/{id}': EVERY_ROLE,

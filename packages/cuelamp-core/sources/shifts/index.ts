@@ -15,6 +15,7 @@ import { shiftCorrectionApproveEdit, shiftCorrectionDeclineEdit } from './shiftC
 import { shiftCorrectionWithdrawEdit } from './shiftCorrectionWithdraw';
 import { shiftVoidEdit } from './shiftVoid';
 
+export * from './attendance';
 export * from './expectedShift';
 export * from './plannedShift';
 export * from './plannedShiftCreate';
@@ -31,6 +32,8 @@ export * from './shiftCorrectionRequest';
 export * from './shiftCorrectionReview';
 export * from './shiftCorrectionWithdraw';
 export * from './shiftVoid';
+export * from './timesheet';
+export * from './timesheetExport';
 
 export const shiftsArea: Area = {
     recordTypes: [shiftType, plannedShiftType, shiftCorrectionType],

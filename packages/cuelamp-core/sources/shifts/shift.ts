@@ -60,3 +60,8 @@ export function isShiftEmpty(shift: Pick<Shift, 'clockIn' | 'clockOut'>): boolea
 export function truncateToMinute(instant: string): string {
     return `${instant.slice(0, 16)}:00.000Z`;
 }
+
+/** True when one of the shift's times was entered instead of punched. */
+export function isShiftEdited(shift: Shift): boolean {
+    return shift.clockInReceivedAt === null || (shift.clockOut !== null && shift.clockOutReceivedAt === null);
+}

@@ -1,3 +1,30 @@
+import { isOwnerOrManager } from '@cuelamp/core';
 import type { AppArea } from '@/navigation/appArea';
+import { timesheetsText } from '@/text/timesheets';
+import { MemberTimesheetScreen } from './MemberTimesheetScreen';
+import { TimesheetsScreen } from './TimesheetsScreen';
 
-export const timesheetsArea: AppArea = { screens: {} };
+declare module '@/navigation/appArea' {
+    interface ScreenParams {
+        /** `week` is any date in the week to show. */
+        Timesheets: { week?: string; view?: string };
+        MemberTimesheet: { memberId: string; week?: string };
+    }
+}
+
+export const timesheetsArea: AppArea = {
+    screens: {
+        Timesheets: {
+            path: 'timesheets',
+            tab: 'More',
+            Component: TimesheetsScreen,
+            menu: { section: 'people', title: timesheetsText.title, icon: 'time-outline', color: 'blue' },
+        },
+        MemberTimesheet: {
+            path: 'timesheets/:memberId',
+            tab: 'More',
+            Component: MemberTimesheetScreen,
+            isAllowed: isOwnerOrManager,
+        },
+    },
+};
