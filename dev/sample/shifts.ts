@@ -42,7 +42,8 @@ function listRegularShifts({ now, today, timezone }: SampleStudio): SampleShift[
     return listDates(addDays(getWeekStartDate(today, 1), -7), 14)
         .flatMap((date, dayIndex) =>
             WEEKLY_PATTERN.filter(({ weekdays }) => weekdays.includes(dayIndex % 7)).map(
-                ({ staffKey, startTime, hours }) => buildShift(staffKey, resolveLocalTime(date, startTime, timezone), hours),
+                ({ staffKey, startTime, hours }) =>
+                    buildShift(staffKey, resolveLocalTime(date, startTime, timezone), hours),
             ),
         )
         .filter(({ staffKey, start, end }) => {
@@ -98,8 +99,18 @@ export async function loadSampleShifts(studio: SampleStudio): Promise<void> {
 
     const pastShifts = regularShifts.filter(({ end }) => end < now);
     await punchPastShifts(studio, pastShifts);
-    const { id, requestedAt } = await requestLaterClockOut(studio, pastShifts, 'engineer', 'Clocked out, then the band asked for one more take.');
-    await runEdit(staff.manager, shiftCorrectionApproveEdit, { id, reason: 'Matches the session log.' }, addMinutes(requestedAt, 40));
+    const { id, requestedAt } = await requestLaterClockOut(
+        studio,
+        pastShifts,
+        'engineer',
+        'Clocked out, then the band asked for one more take.',
+    );
+    await runEdit(
+        staff.manager,
+        shiftCorrectionApproveEdit,
+        { id, reason: 'Matches the session log.' },
+        addMinutes(requestedAt, 40),
+    );
     await requestLaterClockOut(studio, pastShifts, 'secondEngineer', 'Stayed to bounce stems after I had clocked out.');
 
     // The assistant's shift is old enough to be flagged.

@@ -11,6 +11,7 @@ export const timesheetsText = {
         previous: 'Previous week',
         next: 'Next week',
         relativeNames: { [-7]: 'Last week', 0: 'This week', 7: 'Next week' } as Record<number, string>,
+        incomplete: 'This week isn’t fully saved on this device, so some hours may be missing until you’re online.',
         returnToCurrent: 'Back to this week',
     },
 
@@ -136,7 +137,8 @@ export const timesheetsText = {
         layout: 'One row for each',
         layouts: { shifts: 'Shift', totals: 'Person' },
         footer: 'Hours are decimal, in the studio’s time zone. Open shifts are noted and not counted.',
-        pendingWarning: (count: number) => `${formatCount(count, 'request')} waiting for review may change these hours.`,
+        pendingWarning: (count: number) =>
+            `${formatCount(count, 'request')} waiting for review may change these hours.`,
         submit: 'Export CSV',
     },
 };

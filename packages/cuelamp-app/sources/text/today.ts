@@ -1,3 +1,5 @@
+import { formatCount } from '@cuelamp/core';
+
 export const todayText = {
     clockIn: 'Clock in',
     clockOut: 'Clock out',
@@ -12,4 +14,53 @@ export const todayText = {
     upNext: 'Up next',
     nothingBooked: 'Nothing is booked yet',
     noEngineer: 'No engineer',
+    yourShift: 'Your shift',
+    lastShift: (duration: string, time: string) => `Clocked out ${time} after ${duration}`,
+    nextShift: (time: string) => `Next shift ${time}`,
+    dueSince: (time: string) => `Due since ${time}`,
+    dayUntil: (day: string, time: string) => `${day} until ${time}`,
+    startsIn: (duration: string) => `starts in ${duration}`,
+    asOf: (time: string, age: string) => `Offline. This list is from ${time}, ${age} ago.`,
+    underOneMinute: 'under a minute',
+    dueLater: 'Due later',
+    dueIn: (duration: string) => `in ${duration}`,
+    dueNow: 'now',
+    sessionAt: (time: string) => `session at ${time}`,
+    rooms: 'Rooms',
+
+    attention: {
+        title: 'Needs attention',
+        showAll: (count: number) => `Show ${formatCount(count, 'more item')}`,
+        review: 'Review',
+        assign: 'Assign',
+        resolve: 'Resolve',
+        openChecklist: 'Open',
+        longShift: (name: string, duration: string) => `${name} has been on for ${duration}`,
+        clockedIn: (time: string) => `Clocked in ${time}`,
+        absent: (name: string) => `${name} hasn’t clocked in`,
+        dueAt: (time: string, duration: string) => `Due ${time} · ${duration} late`,
+        correction: (name: string) => `${name} asks for a correction`,
+        missedShift: (name: string) => `${name} reports a missed shift`,
+        requestedAt: (time: string) => `Asked ${time}`,
+        unassigned: (clientName: string) => `${clientName} has no engineer`,
+        unprepared: (clientName: string) => `Prep for ${clientName} isn’t done`,
+        roomAt: (roomName: string, time: string) => `${roomName} at ${time}`,
+    },
+
+    absence: {
+        clockIn: 'Clock them in',
+        clockInHint: 'They’re here and forgot',
+        changePlan: 'Change the plan',
+        changePlanHint: 'Move the shift, hand it over or remove it',
+        reassign: 'Assign another engineer',
+        reassignHint: 'They’re due for a session',
+    },
+
+    firstSteps: {
+        title: 'Set up your studio',
+        progress: (doneCount: number, stepCount: number) => `${doneCount} of ${stepCount} done`,
+        room: { title: 'Add a room', subtitle: 'Sessions and the patch belong to rooms' },
+        team: { title: 'Invite your team', subtitle: 'Skip this if you work alone' },
+        booking: { title: 'Book a session', subtitle: 'It shows here and on the schedule' },
+    },
 };

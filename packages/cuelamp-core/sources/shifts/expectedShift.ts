@@ -34,7 +34,10 @@ export function listExpectedShifts(
 
     for (const { id, start, end } of assignedSessions) {
         const date = toLocalDate(start, timezone);
-        if (coveredDates.has(date)) continue;
+        const isDuringPlannedShift = expectedShifts.some(
+            (shift) => shift.isPlanned && shift.start <= start && start < shift.end,
+        );
+        if (coveredDates.has(date) || isDuringPlannedShift) continue;
         coveredDates.add(date);
         expectedShifts.push({ id, memberId, start, end, isPlanned: false });
     }

@@ -31,7 +31,10 @@ export function getWorkedMs({ clockIn, clockOut }: Pick<Shift, 'clockIn' | 'cloc
 }
 
 /** "Clocks went back 1h" for a closed shift that spans a clock change, otherwise null. */
-export function describeClockChange({ clockIn, clockOut }: Pick<Shift, 'clockIn' | 'clockOut'>, timezone: string): string | null {
+export function describeClockChange(
+    { clockIn, clockOut }: Pick<Shift, 'clockIn' | 'clockOut'>,
+    timezone: string,
+): string | null {
     if (clockOut === null) return null;
     const changeMs = getZoneOffsetMs(Date.parse(clockOut), timezone) - getZoneOffsetMs(Date.parse(clockIn), timezone);
     if (changeMs === 0) return null;
@@ -40,7 +43,9 @@ export function describeClockChange({ clockIn, clockOut }: Pick<Shift, 'clockIn'
 
 /** Returns `receivedAt` when a punch reached the server over five minutes after the tap, otherwise null. */
 export function getLateArrival(punchedAt: string | null, receivedAt: string | null): string | null {
-    return punchedAt && receivedAt && getDurationMs(punchedAt, receivedAt) > LATE_PUNCH_THRESHOLD_MS ? receivedAt : null;
+    return punchedAt && receivedAt && getDurationMs(punchedAt, receivedAt) > LATE_PUNCH_THRESHOLD_MS
+        ? receivedAt
+        : null;
 }
 
 /** Totals the seven days from `startDate`. Each shift counts once, on the day it began; an open one counts up to `now`. */
@@ -50,9 +55,13 @@ export function buildTimesheet(
     plannedShifts: PlannedShift[],
     { timezone, now }: { timezone: string; now: string },
 ): Timesheet {
-    const days = listDates(startDate, 7).map(
-        (date): TimesheetDay => ({ date, shifts: [], plannedShifts: [], workedMs: 0, plannedMs: 0 }),
-    );
+    const days = listDates(startDate, 7).map((date): TimesheetDay => ({
+        date,
+        shifts: [],
+        plannedShifts: [],
+        workedMs: 0,
+        plannedMs: 0,
+    }));
     const daysByDate = new Map(days.map((day) => [day.date, day]));
     for (const shift of shifts) {
         const day = daysByDate.get(toLocalDate(shift.clockIn, timezone));

@@ -49,7 +49,14 @@ export function CorrectionSheet({ correctionId: id, onClose }: { correctionId: s
         showToast(text.approvedToast);
     });
     const [withdrawRequest] = useAction(async () => {
-        if (!(await requestConfirmation({ title: text.withdrawTitle, confirmLabel: text.withdrawConfirm, isDestructive: true }))) return;
+        if (
+            !(await requestConfirmation({
+                title: text.withdrawTitle,
+                confirmLabel: text.withdrawConfirm,
+                isDestructive: true,
+            }))
+        )
+            return;
         await submitEdit(shiftCorrectionWithdrawEdit, { id });
         onClose();
     });
@@ -62,16 +69,30 @@ export function CorrectionSheet({ correctionId: id, onClose }: { correctionId: s
             onClose={onClose}
         >
             <ReadState reads={[correctionRead]}>
-                {correction ? <CorrectionDetails correction={correction} /> : <EmptyState icon="arrow-undo-outline" title={text.withdrawn} />}
+                {correction ? (
+                    <CorrectionDetails correction={correction} />
+                ) : (
+                    <EmptyState icon="arrow-undo-outline" title={text.withdrawn} />
+                )}
             </ReadState>
             {isWaiting && shiftCorrectionApproveEdit.isAllowed(membership) && (
                 <>
                     <Section isPadded>
-                        <TextField control={declineForm.control} name="reason" label={text.reply} hint={text.replyHint} />
+                        <TextField
+                            control={declineForm.control}
+                            name="reason"
+                            label={text.reply}
+                            hint={text.replyHint}
+                        />
                     </Section>
                     <Callout message={declineForm.formError} />
                     <FieldPair>
-                        <Button variant="secondary" label={text.decline} isBusy={declineForm.isSubmitting} onPress={declineForm.submit} />
+                        <Button
+                            variant="secondary"
+                            label={text.decline}
+                            isBusy={declineForm.isSubmitting}
+                            onPress={declineForm.submit}
+                        />
                         <Button label={text.approve} isBusy={isApproving} onPress={approveRequest} />
                     </FieldPair>
                 </>

@@ -27,7 +27,9 @@ function CorrectionRow({ correction, showsMember, onPress }: CorrectionRowProps)
         <Row
             leading={showsMember ? <Initials id={correction.memberId} name={memberName} /> : undefined}
             title={showsMember ? memberName : kind}
-            subtitle={requestedTimes && joinDetails(formatShiftDay(requestedTimes.clockIn), formatShiftTimes(requestedTimes))}
+            subtitle={
+                requestedTimes && joinDetails(formatShiftDay(requestedTimes.clockIn), formatShiftTimes(requestedTimes))
+            }
             trailing={<CorrectionBadge status={correction.status} />}
             isPending={isPending(correction.id)}
             onPress={onPress}

@@ -1,4 +1,10 @@
-import { addDays, getMonthEndDate, getMonthStartDate, getTimesheetFileName, timesheetExportDownload } from '@cuelamp/core';
+import {
+    addDays,
+    getMonthEndDate,
+    getMonthStartDate,
+    getTimesheetFileName,
+    timesheetExportDownload,
+} from '@cuelamp/core';
 import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';

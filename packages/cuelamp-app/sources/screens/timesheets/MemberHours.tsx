@@ -10,7 +10,6 @@ import {
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { ReadState } from '@/components/ReadState';
 import { Section } from '@/components/Section';
 import { useToday } from '@/hooks/useNow';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
@@ -25,6 +24,7 @@ import { ShiftSheet } from './ShiftSheet';
 import { TimesheetDayRows } from './TimesheetDayRows';
 import type { ShiftTimes } from './shiftTimesForm';
 import { usePendingCorrections, useTimesheet } from './useTimesheets';
+import { WeekReadState } from './WeekReadState';
 import { WeekSummary } from './WeekSummary';
 
 const text = timesheetsText.hours;
@@ -42,7 +42,7 @@ export function MemberHours({ startDate, memberId }: { startDate: string; member
     const membership = useMembership();
     const today = useToday();
     const { zoneNote } = useTimeFormat();
-    const { timesheet, reads, isPending } = useTimesheet(startDate, memberId);
+    const { timesheet, reads, isComplete, isPending } = useTimesheet(startDate, memberId);
     const pendingCorrections = usePendingCorrections().items.filter((correction) => correction.memberId === memberId);
     const reviewedCorrections = useRecords(shiftCorrectionList, {
         memberId,
@@ -55,7 +55,7 @@ export function MemberHours({ startDate, memberId }: { startDate: string; member
     return (
         <>
             {memberId === membership.memberId && <RefusedClockInsSection />}
-            <ReadState reads={reads}>
+            <WeekReadState reads={reads} isComplete={isComplete}>
                 {isEmpty ? (
                     <EmptyState icon="time-outline" title={text.emptyTitle} message={text.emptyMessage} />
                 ) : (
@@ -63,12 +63,17 @@ export function MemberHours({ startDate, memberId }: { startDate: string; member
                         <WeekSummary timesheet={timesheet} />
                         <Section title={text.shifts} footer={joinDetails(text.countingRule, zoneNote)}>
                             {timesheet.days.map((day) => (
-                                <TimesheetDayRows key={day.date} day={day} isPending={isPending} onOpenShift={setSelectedShiftId} />
+                                <TimesheetDayRows
+                                    key={day.date}
+                                    day={day}
+                                    isPending={isPending}
+                                    onOpenShift={setSelectedShiftId}
+                                />
                             ))}
                         </Section>
                     </>
                 )}
-            </ReadState>
+            </WeekReadState>
             <CorrectionsSection
                 title={timesheetsText.corrections.title}
                 corrections={[...pendingCorrections, ...reviewedCorrections.items]}
@@ -76,10 +81,14 @@ export function MemberHours({ startDate, memberId }: { startDate: string; member
             <Button
                 variant="secondary"
                 icon="add"
-                label={shiftAddEdit.isAllowed(membership) ? timesheetsText.shift.add : timesheetsText.shift.requestMissed}
+                label={
+                    shiftAddEdit.isAllowed(membership) ? timesheetsText.shift.add : timesheetsText.shift.requestMissed
+                }
                 onPress={() => setIsAdding(true)}
             />
-            {selectedShiftId ? <ShiftSheet shiftId={selectedShiftId} onClose={() => setSelectedShiftId(undefined)} /> : null}
+            {selectedShiftId ? (
+                <ShiftSheet shiftId={selectedShiftId} onClose={() => setSelectedShiftId(undefined)} />
+            ) : null}
             {isAdding && (
                 <ShiftAddSheet
                     memberId={memberId}

@@ -18,7 +18,9 @@ export function MemberTimesheetScreen(params: ScreenParams['MemberTimesheet']) {
         <Screen
             title={member?.displayName ?? timesheetsText.title}
             subtitle={member && ROLE_LABELS[member.role]}
-            toolbar={<WeekPicker startDate={startDate} onChange={(week) => setScreenParams<'MemberTimesheet'>({ week })} />}
+            toolbar={
+                <WeekPicker startDate={startDate} onChange={(week) => setScreenParams<'MemberTimesheet'>({ week })} />
+            }
         >
             <ReadState reads={[members]}>
                 {member ? (

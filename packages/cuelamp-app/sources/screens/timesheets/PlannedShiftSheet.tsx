@@ -11,6 +11,7 @@ import {
     resolveLocalTime,
     toLocalTime,
     type PlannedShift,
+    type RecordFields,
 } from '@cuelamp/core';
 import { useController, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -49,7 +50,7 @@ const planFormSchema = z
 export interface PlanTarget {
     date: string;
     memberId?: string;
-    plannedShift?: PlannedShift;
+    plannedShift?: RecordFields<PlannedShift>;
 }
 
 /** An end time before the start time falls on the next day. */
@@ -91,11 +92,14 @@ export function PlannedShiftSheet({ date, memberId, plannedShift, onClose }: Pla
     const [start, end] = useWatch({ control, name: ['start', 'end'] });
     const datesLabel = plannedShift ? text.day : text.days;
 
-    const [removeShift, isRemoving] = useAction(async (removed: PlannedShift) => {
+    const [removeShift, isRemoving] = useAction(async (removed: RecordFields<PlannedShift>) => {
         await submitEdit(plannedShiftDeleteEdit, { id: removed.id });
         onClose();
         showToast(text.removed, () =>
-            submitEdit(plannedShiftCreateEdit, { memberId: removed.memberId, shifts: [{ ...removed, id: createId() }] }),
+            submitEdit(plannedShiftCreateEdit, {
+                memberId: removed.memberId,
+                shifts: [{ ...removed, id: createId() }],
+            }),
         );
     });
 
@@ -114,13 +118,24 @@ export function PlannedShiftSheet({ date, memberId, plannedShift, onClose }: Pla
                 </FieldFrame>
                 <FieldPair>
                     <DateTimeField control={control} name="start" mode="time" label={text.start} />
-                    <DateTimeField control={control} name="end" mode="time" label={text.end} hint={end && end < start ? text.endsNextDay : undefined} />
+                    <DateTimeField
+                        control={control}
+                        name="end"
+                        mode="time"
+                        label={text.end}
+                        hint={end && end < start ? text.endsNextDay : undefined}
+                    />
                 </FieldPair>
             </Section>
             <Callout message={formError} />
             <Button label={commonText.save} isBusy={isSubmitting} onPress={submit} />
             {plannedShift && (
-                <Button variant="secondary" label={text.remove} isBusy={isRemoving} onPress={() => removeShift(plannedShift)} />
+                <Button
+                    variant="secondary"
+                    label={text.remove}
+                    isBusy={isRemoving}
+                    onPress={() => removeShift(plannedShift)}
+                />
             )}
         </Sheet>
     );

@@ -25,7 +25,10 @@ function RefusedClockInRow({ refused }: { refused: RefusedClockIn }) {
     const [isSheetOpen, setIsSheetOpen] = useState(false);
 
     const firstDate = addDays(toLocalDate(refused.clockIn, timezone), -SEARCH_RADIUS_DAYS);
-    const nearbyShifts = useRecords(shiftList, { memberId, ...getDayRange(firstDate, 2 * SEARCH_RADIUS_DAYS + 1, timezone) });
+    const nearbyShifts = useRecords(shiftList, {
+        memberId,
+        ...getDayRange(firstDate, 2 * SEARCH_RADIUS_DAYS + 1, timezone),
+    });
     const { shift, times } = proposeCorrection(refused, nearbyShifts.items, now);
     const sheetProps = {
         initialTimes: times,
@@ -37,11 +40,20 @@ function RefusedClockInRow({ refused }: { refused: RefusedClockIn }) {
             <Row
                 icon="create-outline"
                 iconColor="amber"
-                title={shiftCorrectEdit.isAllowed(membership) ? timesheetsText.refusedClockIns.correct : timesheetsText.shift.requestCorrection}
+                title={
+                    shiftCorrectEdit.isAllowed(membership)
+                        ? timesheetsText.refusedClockIns.correct
+                        : timesheetsText.shift.requestCorrection
+                }
                 subtitle={joinDetails(formatShiftDay(refused.clockIn), formatShiftTimes(refused))}
                 onPress={() => setIsSheetOpen(true)}
             />
-            {isSheetOpen && (shift ? <ShiftEditSheet shift={shift} {...sheetProps} /> : <ShiftAddSheet memberId={memberId} {...sheetProps} />)}
+            {isSheetOpen &&
+                (shift ? (
+                    <ShiftEditSheet shift={shift} {...sheetProps} />
+                ) : (
+                    <ShiftAddSheet memberId={memberId} {...sheetProps} />
+                ))}
         </>
     );
 }

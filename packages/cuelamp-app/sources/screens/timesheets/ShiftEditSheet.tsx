@@ -30,7 +30,12 @@ export function ShiftEditSheet({ shift, initialTimes, onSaved, onClose }: ShiftE
             ...(clockOut !== null && clockOut !== originalShift.clockOut && { clockOut }),
         };
         if (isRequest) {
-            await submitEdit(shiftCorrectionRequestEdit, { id: createId(), shiftId: shift.id, ...changedTimes, reason });
+            await submitEdit(shiftCorrectionRequestEdit, {
+                id: createId(),
+                shiftId: shift.id,
+                ...changedTimes,
+                reason,
+            });
         } else {
             await submitEdit(shiftCorrectEdit, { id: shift.id, ...changedTimes, reason });
         }
@@ -40,7 +45,11 @@ export function ShiftEditSheet({ shift, initialTimes, onSaved, onClose }: ShiftE
     return (
         <ShiftTimesSheet
             title={isRequest ? timesheetsText.shift.requestCorrection : timesheetsText.shift.edit}
-            subtitle={joinDetails(getMemberName(shift.memberId), formatShiftDay(shift.clockIn), formatShiftTimes(shift))}
+            subtitle={joinDetails(
+                getMemberName(shift.memberId),
+                formatShiftDay(shift.clockIn),
+                formatShiftTimes(shift),
+            )}
             initialTimes={initialTimes}
             canStayOpen={originalShift.clockOut === null}
             isRequest={isRequest}

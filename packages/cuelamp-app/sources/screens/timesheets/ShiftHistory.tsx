@@ -20,7 +20,11 @@ const text = timesheetsText.history;
 const shiftHistoryEndpoint = createHistoryEndpoint(shiftType);
 const PUNCH_LABELS = { [shiftClockInEdit.name]: text.clockedIn, [shiftClockOutEdit.name]: text.clockedOut };
 
-function HistoryLine({ entry: { editName, summary, memberId, editedAt, before, after } }: { entry: HistoryEntry<Shift> }) {
+function HistoryLine({
+    entry: { editName, summary, memberId, editedAt, before, after },
+}: {
+    entry: HistoryEntry<Shift>;
+}) {
     const { formatDayAndTime } = useTimeFormat();
     const { getMemberName, formatShiftDay, formatShiftTimes } = useShiftFormat();
     const punchLabel = PUNCH_LABELS[editName];

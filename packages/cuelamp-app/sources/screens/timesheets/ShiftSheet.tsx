@@ -78,8 +78,12 @@ export function ShiftSheet({ shiftId, onClose }: { shiftId: string; onClose(): v
             </Section>
             <ShiftHistory shiftId={shiftId} isQueued={shiftRead.isPending} />
             {canEdit && <Button label={isFlagged ? text.end : text.edit} onPress={() => setStep('edit')} />}
-            {canEdit && !isShiftEmpty(shift) && <Button variant="secondary" label={text.void} onPress={() => setStep('void')} />}
-            {!canEdit && !pendingCorrection && <Button label={text.requestCorrection} onPress={() => setStep('edit')} />}
+            {canEdit && !isShiftEmpty(shift) && (
+                <Button variant="secondary" label={text.void} onPress={() => setStep('void')} />
+            )}
+            {!canEdit && !pendingCorrection && (
+                <Button label={text.requestCorrection} onPress={() => setStep('edit')} />
+            )}
         </Sheet>
     );
 }

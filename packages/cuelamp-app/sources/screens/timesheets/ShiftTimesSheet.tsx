@@ -32,7 +32,15 @@ interface ShiftTimesSheetProps {
     onClose(): void;
 }
 
-export function ShiftTimesSheet({ title, subtitle, canStayOpen, isRequest, onSubmit, onClose, ...props }: ShiftTimesSheetProps) {
+export function ShiftTimesSheet({
+    title,
+    subtitle,
+    canStayOpen,
+    isRequest,
+    onSubmit,
+    onClose,
+    ...props
+}: ShiftTimesSheetProps) {
     const { timezone } = useMembership();
     const { zoneNote } = useTimeFormat();
     const now = useNow();

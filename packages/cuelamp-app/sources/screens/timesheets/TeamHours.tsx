@@ -1,7 +1,6 @@
 import { formatDuration, isShiftFlagged, ROLE_LABELS, type Timesheet, type TimesheetDay } from '@cuelamp/core';
 import { AppText } from '@/components/AppText';
 import { Initials } from '@/components/Initials';
-import { ReadState } from '@/components/ReadState';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { useNow } from '@/hooks/useNow';
@@ -11,6 +10,7 @@ import { timesheetsText } from '@/text/timesheets';
 import { CorrectionsSection } from './CorrectionsSection';
 import { usePendingCorrections, useTeamTimesheets, type MemberWeek } from './useTimesheets';
 import { useIsGridLayout, WeekGrid } from './WeekGrid';
+import { WeekReadState } from './WeekReadState';
 import { WeekSummary } from './WeekSummary';
 
 const text = timesheetsText.hours;
@@ -36,7 +36,11 @@ function HoursCell({ day, now }: { day: TimesheetDay; now: string }) {
                 </AppText>
             )}
             {openShift && (
-                <AppText variant="captionStrong" color={isShiftFlagged(openShift, now) ? 'amber' : 'red'} align="center">
+                <AppText
+                    variant="captionStrong"
+                    color={isShiftFlagged(openShift, now) ? 'amber' : 'red'}
+                    align="center"
+                >
                     {text.onShift}
                 </AppText>
             )}
@@ -62,12 +66,16 @@ function MemberRow({ member, timesheet, now }: MemberWeek & { now: string }) {
 export function TeamHours({ startDate }: { startDate: string }) {
     const now = useNow();
     const isGrid = useIsGridLayout();
-    const { timesheet, memberWeeks, reads } = useTeamTimesheets(startDate);
+    const { timesheet, memberWeeks, reads, isComplete } = useTeamTimesheets(startDate);
     const pendingCorrections = usePendingCorrections();
     return (
         <>
-            <CorrectionsSection title={timesheetsText.corrections.waitingTitle} corrections={pendingCorrections.items} showsMember />
-            <ReadState reads={reads}>
+            <CorrectionsSection
+                title={timesheetsText.corrections.waitingTitle}
+                corrections={pendingCorrections.items}
+                showsMember
+            />
+            <WeekReadState reads={reads} isComplete={isComplete}>
                 {isGrid ? (
                     <WeekGrid
                         teamTimesheet={timesheet}
@@ -84,7 +92,7 @@ export function TeamHours({ startDate }: { startDate: string }) {
                     </Section>
                 )}
                 {timesheet.workedMs + timesheet.plannedMs > 0 && <WeekSummary timesheet={timesheet} />}
-            </ReadState>
+            </WeekReadState>
         </>
     );
 }

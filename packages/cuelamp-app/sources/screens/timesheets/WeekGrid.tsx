@@ -98,7 +98,12 @@ function RowLabel({ name, summary }: { name: string; summary: string }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-    row: { flexDirection: 'row', minHeight: theme.size.touchTarget, borderTopWidth: 1, borderColor: theme.colors.divider },
+    row: {
+        flexDirection: 'row',
+        minHeight: theme.size.touchTarget,
+        borderTopWidth: 1,
+        borderColor: theme.colors.divider,
+    },
     nameColumn: {
         width: 184,
         flexDirection: 'row',

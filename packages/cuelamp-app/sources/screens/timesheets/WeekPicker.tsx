@@ -15,7 +15,12 @@ export function WeekPicker({ startDate, onChange }: { startDate: string; onChang
     const relativeName = text.relativeNames[countDaysBetween(currentStartDate, startDate)];
     return (
         <Inline isSpread>
-            <IconButton icon="chevron-back" size={20} label={text.previous} onPress={() => onChange(addDays(startDate, -7))} />
+            <IconButton
+                icon="chevron-back"
+                size={20}
+                label={text.previous}
+                onPress={() => onChange(addDays(startDate, -7))}
+            />
             <Tappable
                 accessibilityHint={text.returnToCurrent}
                 disabled={startDate === currentStartDate}
@@ -29,7 +34,12 @@ export function WeekPicker({ startDate, onChange }: { startDate: string; onChang
                     {relativeName ?? text.returnToCurrent}
                 </AppText>
             </Tappable>
-            <IconButton icon="chevron-forward" size={20} label={text.next} onPress={() => onChange(addDays(startDate, 7))} />
+            <IconButton
+                icon="chevron-forward"
+                size={20}
+                label={text.next}
+                onPress={() => onChange(addDays(startDate, 7))}
+            />
         </Inline>
     );
 }

@@ -7,7 +7,6 @@ import { FieldPair } from '@/components/forms/FieldPair';
 import { Initials } from '@/components/Initials';
 import { requestConfirmation } from '@/components/overlays/dialogs';
 import { showToast } from '@/components/overlays/toast';
-import { ReadState } from '@/components/ReadState';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { useAction } from '@/hooks/useAction';
@@ -20,6 +19,7 @@ import { PlannedShiftSheet, type PlanTarget } from './PlannedShiftSheet';
 import { useShiftFormat } from './useShiftFormat';
 import { useTeamTimesheets, useTimesheet } from './useTimesheets';
 import { useIsGridLayout, WeekGrid } from './WeekGrid';
+import { WeekReadState } from './WeekReadState';
 
 const text = timesheetsText.plan;
 
@@ -28,7 +28,11 @@ function CopyWeekButton({ startDate }: { startDate: string }) {
     const previousWeek = useTimesheet(addDays(startDate, -7)).timesheet;
     const shiftCount = previousWeek.days.flatMap((day) => day.plannedShifts).length;
     const [copyWeek] = useAction(async () => {
-        const request = { title: text.copyTitle, message: text.copyMessage(shiftCount), confirmLabel: text.copyConfirm };
+        const request = {
+            title: text.copyTitle,
+            message: text.copyMessage(shiftCount),
+            confirmLabel: text.copyConfirm,
+        };
         if (!(await requestConfirmation(request))) return;
         await submitEdit(plannedWeekCopyEdit, { startDate });
         showToast(text.copied);
@@ -41,7 +45,7 @@ export function WeekPlan({ startDate }: { startDate: string }) {
     const isGrid = useIsGridLayout();
     const { formatTimeRange, zoneNote } = useTimeFormat();
     const { getMemberName } = useShiftFormat();
-    const { timesheet, memberWeeks, reads, isPending } = useTeamTimesheets(startDate);
+    const { timesheet, memberWeeks, reads, isComplete, isPending } = useTeamTimesheets(startDate);
     const [target, setTarget] = useState<PlanTarget>();
     const plannedDays = timesheet.days.filter((day) => day.plannedShifts.length > 0);
     const defaultDate = timesheet.days.some(({ date }) => date === today) ? today : startDate;
@@ -51,19 +55,27 @@ export function WeekPlan({ startDate }: { startDate: string }) {
             teamTimesheet={timesheet}
             memberWeeks={memberWeeks}
             totalField="plannedMs"
-            formatSummary={({ plannedMs }) => (plannedMs > 0 ? timesheetsText.hours.plannedDuration(formatDuration(plannedMs)) : text.nothingPlanned)}
-            renderCell={(day, member) => <PlanCell day={day} member={member} isPending={isPending} onSelect={setTarget} />}
+            formatSummary={({ plannedMs }) =>
+                plannedMs > 0 ? timesheetsText.hours.plannedDuration(formatDuration(plannedMs)) : text.nothingPlanned
+            }
+            renderCell={(day, member) => (
+                <PlanCell day={day} member={member} isPending={isPending} onSelect={setTarget} />
+            )}
         />
     );
     const dayList = (
         <>
-            {plannedDays.length === 0 && <EmptyState icon="calendar-outline" title={text.emptyTitle} message={text.emptyMessage} />}
+            {plannedDays.length === 0 && (
+                <EmptyState icon="calendar-outline" title={text.emptyTitle} message={text.emptyMessage} />
+            )}
             {plannedDays.map(({ date, plannedShifts, plannedMs }) => (
                 <Section key={date} title={formatDate(date, 'long')} accessory={formatDuration(plannedMs)}>
                     {plannedShifts.map((plannedShift) => (
                         <Row
                             key={plannedShift.id}
-                            leading={<Initials id={plannedShift.memberId} name={getMemberName(plannedShift.memberId)} />}
+                            leading={
+                                <Initials id={plannedShift.memberId} name={getMemberName(plannedShift.memberId)} />
+                            }
                             title={getMemberName(plannedShift.memberId)}
                             subtitle={formatTimeRange(plannedShift.start, plannedShift.end)}
                             figure={formatDuration(getDurationMs(plannedShift.start, plannedShift.end))}
@@ -86,7 +98,9 @@ export function WeekPlan({ startDate }: { startDate: string }) {
                 <Button icon="add" label={text.add} onPress={() => setTarget({ date: defaultDate })} />
                 <CopyWeekButton startDate={startDate} />
             </FieldPair>
-            <ReadState reads={reads}>{isGrid ? grid : dayList}</ReadState>
+            <WeekReadState reads={reads} isComplete={isComplete}>
+                {isGrid ? grid : dayList}
+            </WeekReadState>
             {target && <PlannedShiftSheet {...target} onClose={() => setTarget(undefined)} />}
         </>
     );

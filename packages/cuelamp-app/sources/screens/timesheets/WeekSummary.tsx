@@ -16,18 +16,16 @@ const SERIES = [
 
 export function WeekSummary({ timesheet }: { timesheet: Timesheet }) {
     const series = SERIES.filter(({ field }) => field === 'workedMs' || timesheet.plannedMs > 0);
-    const groups = timesheet.days.map(
-        (day): BarGroup => ({
-            key: day.date,
-            label: formatDate(day.date, 'weekday'),
-            description: text.describeDay(
-                formatDate(day.date, 'longWeekday'),
-                formatDuration(day.workedMs),
-                formatDuration(day.plannedMs),
-            ),
-            bars: series.map(({ field, barColor }) => ({ value: day[field], color: barColor })),
-        }),
-    );
+    const groups = timesheet.days.map((day): BarGroup => ({
+        key: day.date,
+        label: formatDate(day.date, 'weekday'),
+        description: text.describeDay(
+            formatDate(day.date, 'longWeekday'),
+            formatDuration(day.workedMs),
+            formatDuration(day.plannedMs),
+        ),
+        bars: series.map(({ field, barColor }) => ({ value: day[field], color: barColor })),
+    }));
     return (
         <Section isPadded>
             <Inline>

@@ -21,7 +21,9 @@ export function listRefusedClockIns(notices: Notice[]): RefusedClockIn[] {
     return edits
         .filter(({ name }) => name === shiftClockInEdit.name)
         .map((clockIn) => {
-            const clockOuts = edits.filter(({ name, payload }) => name === shiftClockOutEdit.name && payload.id === clockIn.payload.id);
+            const clockOuts = edits.filter(
+                ({ name, payload }) => name === shiftClockOutEdit.name && payload.id === clockIn.payload.id,
+            );
             return {
                 clockIn: clockIn.createdAt,
                 clockOut: clockOuts[0]?.createdAt ?? null,
@@ -31,14 +33,22 @@ export function listRefusedClockIns(notices: Notice[]): RefusedClockIn[] {
 }
 
 /** Proposes extending the shift that the refused times overlap to cover them, or else a missed shift. */
-export function proposeCorrection(refused: ShiftTimes, shifts: Shift[], now: string): { shift?: Shift; times: ShiftTimes } {
+export function proposeCorrection(
+    refused: ShiftTimes,
+    shifts: Shift[],
+    now: string,
+): { shift?: Shift; times: ShiftTimes } {
     const refusedPeriod = { start: refused.clockIn, end: refused.clockOut ?? suggestClockOut(refused.clockIn, now) };
     const shift = shifts.find(
         (candidate) =>
-            !isShiftEmpty(candidate) && doPeriodsOverlap({ start: candidate.clockIn, end: candidate.clockOut ?? now }, refusedPeriod),
+            !isShiftEmpty(candidate) &&
+            doPeriodsOverlap({ start: candidate.clockIn, end: candidate.clockOut ?? now }, refusedPeriod),
     );
     if (!shift) return { times: { clockIn: refusedPeriod.start, clockOut: refusedPeriod.end } };
 
-    const clockOut = shift.clockOut && refused.clockOut ? getLater(shift.clockOut, refused.clockOut) : (shift.clockOut ?? refused.clockOut);
+    const clockOut =
+        shift.clockOut && refused.clockOut
+            ? getLater(shift.clockOut, refused.clockOut)
+            : (shift.clockOut ?? refused.clockOut);
     return { shift, times: { clockIn: getEarlier(shift.clockIn, refused.clockIn), clockOut } };
 }

@@ -46,7 +46,8 @@ export function toShiftTimesValues(times: ShiftTimes, now: string, timezone: str
 export function resolveShiftTimes(values: ShiftTimesValues, initialTimes: ShiftTimes, timezone: string): ShiftTimes {
     function resolveField(field: keyof ShiftTimes): string {
         const [date, time, initial] = [values[`${field}Date`], values[field], initialTimes[field]];
-        if (initial && toLocalDate(initial, timezone) === date && toLocalTime(initial, timezone) === time) return initial;
+        if (initial && toLocalDate(initial, timezone) === date && toLocalTime(initial, timezone) === time)
+            return initial;
         return resolveLocalTime(date, time, timezone, field);
     }
     return { clockIn: resolveField('clockIn'), clockOut: values.isOpen ? null : resolveField('clockOut') };

@@ -5,8 +5,6 @@ import { useMembership } from '@/sync/WorkspaceProvider';
 import { timesheetsText } from '@/text/timesheets';
 import type { ShiftTimes } from './shiftTimesForm';
 
-
-
 export function useShiftFormat() {
     const { timezone } = useMembership();
     const members = useRecordsById(memberList);

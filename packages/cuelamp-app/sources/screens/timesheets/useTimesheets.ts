@@ -19,9 +19,11 @@ export interface MemberWeek {
     timesheet: Timesheet;
 }
 
-interface WeekResult {
+export interface WeekResult {
     timesheet: Timesheet;
     reads: ReadStatus[];
+    /** False while `timesheet` holds only the records that other reads have cached. */
+    isComplete: boolean;
     /** Whether a queued edit changes the shift or planned shift. */
     isPending(id: string): boolean;
 }
@@ -45,6 +47,7 @@ export function useTimesheet(startDate: string, memberId?: string): WeekResult {
     return {
         timesheet: buildTimesheet(startDate, shifts.items, plannedShifts.items, { timezone, now }),
         reads: [shifts, plannedShifts],
+        isComplete: shifts.isComplete && plannedShifts.isComplete,
         isPending: (id) => shifts.isPending(id) || plannedShifts.isPending(id),
     };
 }
@@ -62,7 +65,10 @@ export function useTeamTimesheets(startDate: string): WeekResult & { memberWeeks
             const isOwn = ({ memberId }: { memberId: string }) => memberId === member.id;
             return {
                 member,
-                timesheet: buildTimesheet(startDate, shifts.filter(isOwn), plannedShifts.filter(isOwn), { timezone, now }),
+                timesheet: buildTimesheet(startDate, shifts.filter(isOwn), plannedShifts.filter(isOwn), {
+                    timezone,
+                    now,
+                }),
             };
         })
         .filter(({ member, timesheet }) => member.active || timesheet.workedMs + timesheet.plannedMs > 0);

@@ -1,41 +1,28 @@
-import {
-    formatDuration,
-    getDayRange,
-    getShiftDurationMs,
-    getWeekStartDate,
-    shiftList,
-    toLocalDate,
-} from '@cuelamp/core';
+import { formatDuration } from '@cuelamp/core';
+import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
 import { Dot } from '@/components/Dot';
+import { Icon } from '@/components/Icon';
 import { Section } from '@/components/Section';
 import { Inline } from '@/components/Stack';
-import { useNow } from '@/hooks/useNow';
+import { Tappable } from '@/components/Tappable';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
-import { useRecords } from '@/sync/useRecords';
+import { openScreen } from '@/navigation/navigate';
 import { useMembership } from '@/sync/WorkspaceProvider';
 import { todayText } from '@/text/today';
+import { useTimesheet, useWeekStartDate } from '../timesheets/useTimesheets';
 import { ClockButton } from './ClockButton';
+import { NextShift } from './NextShift';
 import { ShiftTimer } from './ShiftTimer';
 import { useOpenShifts } from './useOpenShifts';
 
-function useWeekTotalMs(): number {
-    const { memberId, timezone, weekStart } = useMembership();
-    const now = useNow();
-    const week = getDayRange(getWeekStartDate(toLocalDate(now, timezone), weekStart), 7, timezone);
-    return useRecords(shiftList, { memberId, ...week }).items.reduce(
-        (totalMs, shift) => totalMs + getShiftDurationMs(shift, now),
-        0,
-    );
-}
-
-export function ClockCard() {
+export function ClockCard({ title }: { title?: string }) {
     const { ownShift } = useOpenShifts();
-    const weekTotalMs = useWeekTotalMs();
+    const { timesheet } = useTimesheet(useWeekStartDate(), useMembership().memberId);
     const { formatDayAndTime } = useTimeFormat();
     const statusColor = ownShift ? 'red' : 'secondary';
     return (
-        <Section isPadded>
+        <Section title={title} isPadded>
             <Inline isSpread>
                 <Inline>
                     <Dot color={statusColor} />
@@ -43,18 +30,26 @@ export function ClockCard() {
                         {ownShift ? todayText.onShift : todayText.offShift}
                     </AppText>
                 </Inline>
-                <AppText variant="detail" color="secondary">
-                    {ownShift
-                        ? todayText.since(formatDayAndTime(ownShift.clockIn))
-                        : todayText.weekTotal(formatDuration(weekTotalMs))}
-                </AppText>
+                <Tappable
+                    role="link"
+                    onPress={() => openScreen('Timesheets', { view: 'mine' })}
+                    style={styles.hoursLink}
+                >
+                    <AppText variant="detail" color="secondary">
+                        {ownShift
+                            ? todayText.since(formatDayAndTime(ownShift.clockIn))
+                            : todayText.weekTotal(formatDuration(timesheet.workedMs))}
+                    </AppText>
+                    <Icon name="chevron-forward-outline" size={14} color="secondary" />
+                </Tappable>
             </Inline>
-            {ownShift ? (
-                <ShiftTimer clockIn={ownShift.clockIn} />
-            ) : (
-                <AppText variant="figure">{todayText.ready}</AppText>
-            )}
+            {ownShift ? <ShiftTimer clockIn={ownShift.clockIn} /> : <NextShift />}
             <ClockButton openShift={ownShift} />
         </Section>
     );
 }
+
+const styles = StyleSheet.create((theme) => ({
+    // The negative margin keeps the 44-point target from making the line taller.
+    hoursLink: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 2, marginVertical: -theme.space.md },
+}));

@@ -1,22 +1,68 @@
-import { formatDuration, getShiftDurationMs, isShiftFlagged, memberList, ROLE_LABELS } from '@cuelamp/core';
+import {
+    addMilliseconds,
+    formatDuration,
+    getDurationMs,
+    getLater,
+    getSessionStatus,
+    getWorkedMs,
+    isOwnerOrManager,
+    isShiftFlagged,
+    memberList,
+    MINUTE_MS,
+    ROLE_LABELS,
+    roomList,
+} from '@cuelamp/core';
 import { Initials } from '@/components/Initials';
 import { ReadState } from '@/components/ReadState';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { useNow } from '@/hooks/useNow';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
+import { useRuntime } from '@/runtime';
 import { useRecordsById } from '@/sync/useRecords';
+import { useConnectionState } from '@/sync/useSyncState';
+import { useMembership } from '@/sync/WorkspaceProvider';
 import { joinDetails } from '@/text/joinDetails';
 import { todayText } from '@/text/today';
+import type { TodaySectionProps } from './TodaySheet';
 import { useOpenShifts } from './useOpenShifts';
+import { useTodaySessions } from './useTodaySessions';
 
-export function OnShiftSection() {
+/** While offline, says when the list was last known to be current. `updatedAtMs` is on the device's clock. */
+function useListAgeNote(updatedAtMs: number): string | undefined {
+    const { clock } = useRuntime();
+    const { status, disconnectedAt } = useConnectionState();
+    const { formatDayAndTime } = useTimeFormat();
+    const now = useNow();
+    if (status !== 'offline' || updatedAtMs === 0) return undefined;
+
+    const updatedAt = addMilliseconds(now, updatedAtMs - clock.getDeviceTimeMs());
+    const currentAt = getLater(disconnectedAt ?? updatedAt, updatedAt);
+    const ageMs = getDurationMs(currentAt, now);
+    return todayText.asOf(
+        formatDayAndTime(currentAt),
+        ageMs < MINUTE_MS ? todayText.underOneMinute : formatDuration(ageMs),
+    );
+}
+
+export function OnShiftSection({ onOpenSheet }: TodaySectionProps) {
+    const membership = useMembership();
     const openShifts = useOpenShifts();
     const members = useRecordsById(memberList);
+    const rooms = useRecordsById(roomList);
     const now = useNow();
     const { formatDayAndTime } = useTimeFormat();
+    const ageNote = useListAgeNote(openShifts.updatedAtMs);
+    const runningSessions = useTodaySessions().items.filter(
+        (session) => getSessionStatus(session, now) === 'in_progress',
+    );
+
     return (
-        <Section title={todayText.onShift} accessory={String(openShifts.items.length)}>
+        <Section
+            title={todayText.onShift}
+            accessory={openShifts.items.length > 0 ? String(openShifts.items.length) : undefined}
+            footer={ageNote}
+        >
             <ReadState reads={[openShifts]}>
                 {openShifts.items.length === 0 && (
                     <Row icon="moon-outline" title={todayText.nobodyOnShift} titleColor="secondary" />
@@ -24,6 +70,10 @@ export function OnShiftSection() {
                 {openShifts.items.map((shift) => {
                     const member = members.get(shift.memberId);
                     if (!member) return null;
+                    const roomNames = runningSessions
+                        .filter(({ engineerId }) => engineerId === member.id)
+                        .map(({ roomId }) => rooms.get(roomId)?.name);
+                    const canOpen = isOwnerOrManager(membership) || member.id === membership.memberId;
                     return (
                         <Row
                             key={shift.id}
@@ -32,10 +82,13 @@ export function OnShiftSection() {
                             subtitle={joinDetails(
                                 ROLE_LABELS[member.role],
                                 todayText.sinceInline(formatDayAndTime(shift.clockIn)),
+                                ...roomNames,
                             )}
-                            figure={formatDuration(getShiftDurationMs(shift, now))}
+                            figure={formatDuration(getWorkedMs(shift, now))}
                             figureColor={isShiftFlagged(shift, now) ? 'amber' : 'text'}
                             isPending={openShifts.isPending(shift.id)}
+                            onPress={canOpen ? () => onOpenSheet({ kind: 'shift', shiftId: shift.id }) : undefined}
+                            hasChevron={false}
                         />
                     );
                 })}

@@ -1,12 +1,4 @@
-import {
-    getDayRange,
-    getSessionStatus,
-    memberList,
-    roomList,
-    sessionList,
-    toLocalDate,
-    type Session,
-} from '@cuelamp/core';
+import { getSessionStatus, memberList, roomList, sessionList, toLocalDate, type Session } from '@cuelamp/core';
 import { ReadState } from '@/components/ReadState';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
@@ -17,10 +9,12 @@ import { useMembership } from '@/sync/WorkspaceProvider';
 import { joinDetails } from '@/text/joinDetails';
 import { todayText } from '@/text/today';
 import { SessionStatusBadge } from '../schedule/SessionStatusBadge';
+import type { TodaySectionProps } from './TodaySheet';
+import { useTodaySessions } from './useTodaySessions';
 
 const UP_NEXT_COUNT = 3;
 
-export function UpNextSection() {
+export function UpNextSection({ onOpenSheet }: TodaySectionProps) {
     const { timezone } = useMembership();
     const now = useNow();
     const today = toLocalDate(now, timezone);
@@ -28,18 +22,18 @@ export function UpNextSection() {
     const members = useRecordsById(memberList);
     const { formatDay, formatTimeRange, zoneNote } = useTimeFormat();
 
-    const week = getDayRange(today, 7, timezone);
     const isUpcoming = (session: Session) => session.start > now && session.status !== 'cancelled';
-    const weekSessions = useRecords(sessionList, week);
+    const weekSessions = useTodaySessions();
+    const weekEnd = weekSessions.range.to;
     const upcomingThisWeek = weekSessions.items.filter(isUpcoming);
     const laterSessions = useRecords(
         sessionList,
-        { from: week.to },
+        { from: weekEnd },
         { isPaged: true, isEnabled: weekSessions.isComplete && upcomingThisWeek.length < UP_NEXT_COUNT },
     );
     const sessions = [
         ...upcomingThisWeek,
-        ...laterSessions.items.filter((session) => session.start >= week.to && isUpcoming(session)),
+        ...laterSessions.items.filter((session) => session.start >= weekEnd && isUpcoming(session)),
     ].slice(0, UP_NEXT_COUNT);
 
     return (
@@ -64,6 +58,8 @@ export function UpNextSection() {
                                 engineerName,
                             )}
                             trailing={<SessionStatusBadge status={getSessionStatus(session, now)} />}
+                            onPress={() => onOpenSheet({ kind: 'session', sessionId: session.id })}
+                            hasChevron={false}
                         />
                     );
                 })}

@@ -9,7 +9,9 @@ export const shiftsDomain: Domain = {
         router.addDownload(timesheetExportDownload, async (input, { readContext }) => ({
             fileName: getTimesheetFileName(input),
             contentType: CSV_CONTENT_TYPE,
-            body: renderCsv(await readWorkspace(database, readContext.workspaceId, readTimesheetRows(input, readContext))),
+            body: renderCsv(
+                await readWorkspace(database, readContext.workspaceId, readTimesheetRows(input, readContext)),
+            ),
         }));
     },
 };
