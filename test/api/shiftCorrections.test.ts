@@ -14,15 +14,14 @@ import {
     shiftVoidEdit,
 } from '@cuelamp/core';
 import { expect } from 'vitest';
-import { countRaceStatuses, createStudioAt, test } from '../support/apiTest';
-import { punchShift } from '../support/shiftPunches';
+import { countRaceStatuses, test } from '../support/apiTest';
+import { createStudioAtMonday, punchShift, toMondayInstant } from '../support/shiftFixtures';
 
 const historyEndpoint = createHistoryEndpoint(shiftType);
-const toMondayInstant = (time) => new Date(`2027-06-07T${time}-04:00`).toISOString();
 
 /** The engineer has worked Monday 10:00–15:00. */
 async function createStudioWithShift(server) {
-    const studio = await createStudioAt(server, toMondayInstant('23:00'));
+    const studio = await createStudioAtMonday(server, '23:00');
     return {
         ...studio,
         shiftId: await punchShift(studio, studio.engineer, toMondayInstant('10:00'), toMondayInstant('15:00')),
@@ -89,7 +88,7 @@ test('a declined request tells its author why', async ({ server }) => {
 });
 
 test('racing approvals of a missed shift add it once', async ({ server }) => {
-    const { assistant, manager } = await createStudioAt(server, toMondayInstant('23:00'));
+    const { assistant, manager } = await createStudioAtMonday(server, '23:00');
     const request = buildMissedShift(assistant, '16:00', '18:00');
     await assistant.sendEdit(shiftCorrectionRequestEdit, request);
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { shiftClockInEdit, shiftVoidEdit, timesheetExportDownload } from '@cuelamp/core';
 import { expect } from 'vitest';
 import { createStudioAt, test } from '../support/apiTest';
-import { punchShift } from '../support/shiftPunches';
+import { punchShift } from '../support/shiftFixtures';
 
 const NOW = '2027-03-15T12:00:00Z';
 const WEEK = { from: '2027-03-08', to: '2027-03-14' };

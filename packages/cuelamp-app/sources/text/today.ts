@@ -13,7 +13,6 @@ export const todayText = {
     nobodyOnShift: 'Nobody is clocked in',
     upNext: 'Up next',
     nothingBooked: 'Nothing is booked yet',
-    noEngineer: 'No engineer',
     yourShift: 'Your shift',
     lastShift: (duration: string, time: string) => `Clocked out ${time} after ${duration}`,
     nextShift: (time: string) => `Next shift ${time}`,

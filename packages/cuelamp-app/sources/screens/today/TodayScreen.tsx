@@ -11,6 +11,7 @@ import { useMembership } from '@/sync/WorkspaceProvider';
 import { joinDetails } from '@/text/joinDetails';
 import { navigationText } from '@/text/navigation';
 import { todayText } from '@/text/today';
+import { RoomBoard } from '../schedule/RoomBoard';
 import { RefusedClockInsSection } from '../timesheets/RefusedClockInsSection';
 import { AttentionSection } from './AttentionSection';
 import { ClockCard } from './ClockCard';
@@ -33,25 +34,29 @@ function CompactLayout({ isManager, ...sectionProps }: LayoutProps) {
             <OnShiftSection {...sectionProps} />
             {isManager && <DueLaterSection {...sectionProps} />}
             <UpNextSection {...sectionProps} />
+            <RoomsSection {...sectionProps} />
         </>
     );
 }
 
 function WideLayout({ isManager, ...sectionProps }: LayoutProps) {
     return (
-        <View style={styles.columns}>
-            <Stack gap="lg" style={styles.column}>
-                <ClockCard title={todayText.yourShift} />
-                <RefusedClockInsSection />
-                <UpNextSection {...sectionProps} />
-                {isManager && <DueLaterSection {...sectionProps} />}
-            </Stack>
-            <Stack gap="lg" style={styles.column}>
-                {isManager && <FirstStepsSection />}
-                {isManager && <AttentionSection {...sectionProps} />}
-                <OnShiftSection {...sectionProps} />
-            </Stack>
-        </View>
+        <>
+            <View style={styles.columns}>
+                <Stack gap="lg" style={styles.column}>
+                    <ClockCard title={todayText.yourShift} />
+                    <RefusedClockInsSection />
+                    <UpNextSection {...sectionProps} />
+                    {isManager && <DueLaterSection {...sectionProps} />}
+                </Stack>
+                <Stack gap="lg" style={styles.column}>
+                    {isManager && <FirstStepsSection />}
+                    {isManager && <AttentionSection {...sectionProps} />}
+                    <OnShiftSection {...sectionProps} />
+                </Stack>
+            </View>
+            <RoomBoard onSelectSession={(sessionId) => sectionProps.onOpenSheet({ kind: 'session', sessionId })} />
+        </>
     );
 }
 
@@ -70,7 +75,6 @@ export function TodayScreen() {
             isFullWidth={isWide}
         >
             <Layout isManager={isOwnerOrManager(membership)} onOpenSheet={setSheetTarget} />
-            <RoomsSection onOpenSheet={setSheetTarget} />
             {sheetTarget && <TodaySheet target={sheetTarget} onClose={() => setSheetTarget(undefined)} />}
         </Screen>
     );

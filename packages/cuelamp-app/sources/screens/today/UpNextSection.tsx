@@ -1,14 +1,16 @@
-import { getSessionStatus, memberList, roomList, sessionList, toLocalDate, type Session } from '@cuelamp/core';
+import { getDayRange, isSessionActive, sessionList, toLocalDate, type Session } from '@cuelamp/core';
 import { ReadState } from '@/components/ReadState';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { useNow } from '@/hooks/useNow';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
-import { useRecords, useRecordsById } from '@/sync/useRecords';
+import { useRecords } from '@/sync/useRecords';
 import { useMembership } from '@/sync/WorkspaceProvider';
 import { joinDetails } from '@/text/joinDetails';
 import { todayText } from '@/text/today';
-import { SessionStatusBadge } from '../schedule/SessionStatusBadge';
+import { SessionRow } from '../schedule/SessionRow';
+import { useSessionLabels } from '../schedule/useSessionLabels';
+import { DAYS_PER_WEEK } from '../schedule/useWeekSessions';
 import type { TodaySectionProps } from './TodaySheet';
 import { useTodaySessions } from './useTodaySessions';
 
@@ -18,13 +20,12 @@ export function UpNextSection({ onOpenSheet }: TodaySectionProps) {
     const { timezone } = useMembership();
     const now = useNow();
     const today = toLocalDate(now, timezone);
-    const rooms = useRecordsById(roomList);
-    const members = useRecordsById(memberList);
-    const { formatDay, formatTimeRange, zoneNote } = useTimeFormat();
+    const { getRoomName, getEngineerName } = useSessionLabels();
+    const { zoneNote } = useTimeFormat();
 
-    const isUpcoming = (session: Session) => session.start > now && session.status !== 'cancelled';
+    const weekEnd = getDayRange(today, DAYS_PER_WEEK, timezone).to;
+    const isUpcoming = (session: Session) => session.start > now && isSessionActive(session);
     const weekSessions = useTodaySessions();
-    const weekEnd = weekSessions.range.to;
     const upcomingThisWeek = weekSessions.items.filter(isUpcoming);
     const laterSessions = useRecords(
         sessionList,
@@ -43,23 +44,19 @@ export function UpNextSection({ onOpenSheet }: TodaySectionProps) {
                     <Row icon="calendar-outline" title={todayText.nothingBooked} titleColor="secondary" />
                 )}
                 {sessions.map((session) => {
-                    const date = toLocalDate(session.start, timezone);
-                    const engineerName = session.engineerId
-                        ? members.get(session.engineerId)?.displayName.split(' ')[0]
-                        : todayText.noEngineer;
+                    const engineerName = getEngineerName(session);
                     return (
-                        <Row
+                        <SessionRow
                             key={session.id}
-                            title={session.clientName}
-                            subtitle={joinDetails(
-                                date !== today && formatDay(date),
-                                formatTimeRange(session.start, session.end),
-                                rooms.get(session.roomId)?.name,
-                                engineerName,
+                            session={session}
+                            now={now}
+                            listDate={today}
+                            details={joinDetails(
+                                getRoomName(session),
+                                session.engineerId ? engineerName?.split(' ')[0] : engineerName,
                             )}
-                            trailing={<SessionStatusBadge status={getSessionStatus(session, now)} />}
+                            isPending={weekSessions.isPending(session.id)}
                             onPress={() => onOpenSheet({ kind: 'session', sessionId: session.id })}
-                            hasChevron={false}
                         />
                     );
                 })}

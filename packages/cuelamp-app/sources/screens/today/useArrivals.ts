@@ -10,6 +10,7 @@ import {
     listExpectedShifts,
     memberList,
     plannedShiftList,
+    sessionList,
     shiftList,
     toLocalDate,
     type ExpectedShift,
@@ -53,7 +54,9 @@ export function useArrivals(): Arrival[] {
     const membership = useMembership();
     const now = useNow();
     const members = useRecords(memberList, {});
-    const sessions = useTodaySessions();
+    // A session that runs past midnight is an expected shift only if it was the first of its day.
+    const yesterdaySessions = useRecords(sessionList, getDayRange(addDays(useToday(), -1), 1, membership.timezone));
+    const sessions = [...yesterdaySessions.items, ...useTodaySessions().items];
     const openShifts = useOpenShifts();
     const recentShifts = useRecentShifts();
     const plannedShifts = useRecords(plannedShiftList, useRecentParams(PLAN_WINDOW_DAYS));
@@ -64,12 +67,7 @@ export function useArrivals(): Arrival[] {
         .filter(({ id, active }) => active && (isOwnerOrManager(membership) || id === membership.memberId))
         .filter(({ id }) => !openShifts.items.some(({ memberId }) => memberId === id))
         .flatMap((member) => {
-            const expectedShifts = listExpectedShifts(
-                member.id,
-                plannedShifts.items,
-                sessions.items,
-                membership.timezone,
-            );
+            const expectedShifts = listExpectedShifts(member.id, plannedShifts.items, sessions, membership.timezone);
             const nextShift = findNextExpectedShift(expectedShifts, recentShifts.items, now);
             return nextShift ? [{ ...nextShift, member }] : [];
         })
