@@ -6,7 +6,7 @@ import { createStudioAtMonday, punchShift, toMondayInstant } from '../support/sh
 test("an approved request changes the member's hours and shows the earlier times", async ({ server, openApp }) => {
     const studio = await createStudioAtMonday(server, '20:00');
     await punchShift(studio, studio.engineer, toMondayInstant('10:00'), toMondayInstant('15:00'));
-    const engineerPage = await openApp(studio.engineer, '/timesheets');
+    const engineerPage = await openApp(studio.engineer, '/timesheets?week=2027-06-07');
     await engineerPage.getByRole('button', { name: /10:00–15:00/ }).click();
     await engineerPage.getByRole('button', { name: 'Ask for a correction' }).click();
     await engineerPage.getByLabel('Clock-out time').fill('17:30');
@@ -24,7 +24,7 @@ test("an approved request changes the member's hours and shows the earlier times
 test('a clashing missed shift is refused and the form keeps what was typed', async ({ server, openApp }) => {
     const studio = await createStudioAtMonday(server, '20:00');
     await punchShift(studio, studio.engineer, toMondayInstant('10:00'), toMondayInstant('15:00'));
-    const page = await openApp(studio.manager, `/timesheets/${studio.engineer.memberId}`);
+    const page = await openApp(studio.manager, `/timesheets/${studio.engineer.memberId}?week=2027-06-07`);
     await expect(getVisibleText(page, '10:00–15:00')).toBeVisible();
 
     await page.getByRole('button', { name: 'Add a missed shift' }).click();
@@ -39,7 +39,7 @@ test('a clashing missed shift is refused and the form keeps what was typed', asy
 
 test('a manager plans two overnight shifts and copies them to the next week', async ({ server, openApp }) => {
     const studio = await createStudioAtMonday(server, '09:00');
-    const page = await openApp(studio.manager, '/timesheets?view=plan');
+    const page = await openApp(studio.manager, '/timesheets?view=plan&week=2027-06-07');
 
     await page.getByRole('button', { name: 'Plan a shift' }).click();
     await page.getByRole('radio', { name: 'Mara Quill' }).click();
@@ -59,7 +59,7 @@ test('a manager plans two overnight shifts and copies them to the next week', as
 test('a manager downloads the week as CSV', async ({ server, openApp }) => {
     const studio = await createStudioAtMonday(server, '20:00');
     await punchShift(studio, studio.engineer, toMondayInstant('10:00'), toMondayInstant('15:15'));
-    const page = await openApp(studio.manager, '/timesheets');
+    const page = await openApp(studio.manager, '/timesheets?week=2027-06-07');
     const download = page.waitForEvent('download');
 
     await page.getByRole('button', { name: 'Export for payroll' }).click();
