@@ -62,13 +62,14 @@ interface LockScreenPreviewProps {
     children: ReactNode;
 }
 
-/** While a shift is displayed, adds a bar above the app that opens a drawing of a phone's Lock Screen. */
+/** While a shift is displayed, adds a bar below the app that opens a drawing of a phone's Lock Screen. */
 export function LockScreenPreview({ lockScreen, notifier, children }: LockScreenPreviewProps) {
     const [isOpen, setIsOpen] = useState(false);
     const displays = useStore(lockScreen.store).displays.filter(({ state }) => state !== 'dismissed');
     const [firstDisplay] = displays;
     return (
-        <>
+        <View style={styles.fill}>
+            <View style={styles.fill}>{children}</View>
             {firstDisplay && (
                 <Pressable
                     role="button"
@@ -80,7 +81,6 @@ export function LockScreenPreview({ lockScreen, notifier, children }: LockScreen
                     <Text style={styles.text}>Preview Lock Screen</Text>
                 </Pressable>
             )}
-            <View style={styles.app}>{children}</View>
             <Modal visible={isOpen} onRequestClose={() => setIsOpen(false)} aria-label="Lock Screen preview">
                 <Wallpaper />
                 <ScrollView contentContainerStyle={styles.content}>
@@ -104,14 +104,14 @@ export function LockScreenPreview({ lockScreen, notifier, children }: LockScreen
                     </View>
                 </ScrollView>
             </Modal>
-        </>
+        </View>
     );
 }
 
 const TRANSLUCENT_FILL = 'rgba(255, 255, 255, 0.12)';
 
 const styles = StyleSheet.create({
-    app: { flex: 1 },
+    fill: { flex: 1 },
     bar: {
         flexDirection: 'row',
         alignItems: 'center',

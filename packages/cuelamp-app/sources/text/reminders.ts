@@ -11,8 +11,7 @@ export const remindersText = {
     clockOut: {
         title: 'Forgot to clock out?',
         plannedBody: (studioName: string, time: string) => `Your shift at ${studioName} was due to end at ${time}.`,
-        unplannedBody: (studioName: string, time: string) =>
-            `You clocked in at ${studioName} at ${time}, 10 hours ago.`,
+        unplannedBody: (studioName: string, time: string) => `You’ve been on shift at ${studioName} since ${time}.`,
     },
     displayExpiry: {
         title: 'Still on shift?',
