@@ -13,6 +13,8 @@ export interface BarGroup {
     key: string;
     /** Shown under the bars. */
     label: string;
+    /** A short figure shown under the label. */
+    caption?: string;
     /** The label and its values in words, for screen readers: "January: $5,960.00". */
     description: string;
     /** One bar per series. Values at or below zero are drawn as a baseline. */
@@ -37,6 +39,11 @@ function GroupColumn({ group, maxValue, isDense }: { group: BarGroup; maxValue: 
             <AppText variant="caption" color="secondary" align="center" numberOfLines={1} maxFontSizeMultiplier={1.3}>
                 {group.label}
             </AppText>
+            {group.caption ? (
+                <AppText variant="captionStrong" align="center" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+                    {group.caption}
+                </AppText>
+            ) : null}
         </>
     );
     return group.onPress ? (
@@ -66,9 +73,10 @@ export function BarChart({ label, groups }: { label: string; groups: BarGroup[] 
 const styles = StyleSheet.create((theme) => ({
     // The gap between groups is padding inside each column, so that it belongs to the tap target.
     chart: (isDense: boolean) => ({ flexDirection: 'row', marginHorizontal: isDense ? -2 : -6 }),
-    column: { flex: 1, gap: 6 },
+    column: { flex: 1 },
     plot: (isDense: boolean) => ({
         height: PLOT_HEIGHT,
+        marginBottom: 6,
         flexDirection: 'row',
         alignItems: 'flex-end',
         justifyContent: 'center',

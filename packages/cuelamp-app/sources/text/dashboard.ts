@@ -16,5 +16,6 @@ export const dashboardText = {
     overdue: 'Overdue',
     payments: 'Payments',
     receivedIn: (month: string) => `Received in ${month}`,
+    noPayments: 'No payments in the last six months. Record one on an invoice, under Money.',
     chartLabel: 'Payments received in the last six months',
 };

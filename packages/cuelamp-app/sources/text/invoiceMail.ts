@@ -33,5 +33,6 @@ export const invoiceMailText = {
             cancelled: 'Reminder no longer needed',
         },
     },
+    recipient: (email: string) => `To ${email}`,
     failureHint: 'The last email couldn’t be delivered. Check the client’s address and send it again.',
 };

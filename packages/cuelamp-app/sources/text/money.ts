@@ -47,6 +47,7 @@ export const moneyText = {
         share: 'Share or print the PDF',
         edit: 'Edit draft',
         leftOf: (total: string) => `left of ${total}`,
+        toPay: 'to pay',
         paidInFull: 'paid in full',
         notSent: 'not sent yet',
         voided: 'void, nothing to pay',

@@ -56,3 +56,10 @@ export function formatAmount(cents: number): string {
 export function formatShortAmount(cents: number): string {
     return formatAmount(cents).replace(/\.00$/, '');
 }
+
+/** "$950", "$15.2k" or "$1.25M", rounded to three digits, for chart labels. */
+export function formatCompactAmount(cents: number): string {
+    const dollars = Number(Math.round(cents / 100).toPrecision(3));
+    if (dollars >= 1_000_000) return `$${dollars / 1_000_000}M`;
+    return dollars >= 1000 ? `$${dollars / 1000}k` : `$${dollars}`;
+}

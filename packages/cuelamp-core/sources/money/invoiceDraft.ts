@@ -2,15 +2,17 @@ import { z } from 'zod';
 import { defineEdit } from '../edits/edit';
 import { dateSchema, idSchema, LIMITS, noteSchema } from '../fields';
 import { createRecord, updateRecordIfLatest } from '../records/changes';
-import { findRecords, getRecord } from '../records/reads';
+import { findRecords, getRecord, type Reading } from '../records/reads';
 import { Refusal } from '../refusal';
 import { bookingType } from '../schedule/booking';
 import { clientType } from '../schedule/client';
+import { sessionType } from '../schedule/session';
 import { canManageInvoices } from './access';
 import { formatShortAmount } from './amounts';
 import { invoiceType, type Invoice } from './invoice';
 import { invoiceLinesSchema, taxPercentSchema } from './invoiceLine';
 import { getInvoiceTotals } from './invoiceTotals';
+import { listUnbilledTime } from './unbilledTime';
 
 const FIRST_INVOICE_NUMBER = 1001;
 
@@ -21,6 +23,22 @@ function getTotalsWithinLimit({ lines, taxPercent }: Pick<Invoice, 'lines' | 'ta
         throw new Refusal('invalid_input', message, { status: 400, field: 'lines' });
     }
     return totals;
+}
+
+/** Keeps two people who invoice one booking at the same time from both billing its sessions. */
+function* assertTimeIsUnbilled({ bookingId, lines }: Pick<Invoice, 'bookingId' | 'lines'>): Reading<void> {
+    const unbilledTime = listUnbilledTime(
+        yield* findRecords(sessionType, { bookingId }),
+        yield* findRecords(invoiceType, { bookingId }),
+    );
+    const unbilledMinutes = new Map(unbilledTime.map(({ session, minutes }) => [session.id, minutes]));
+    const staleLine = lines.find(
+        ({ sessionTime }) => sessionTime && sessionTime.minutes > (unbilledMinutes.get(sessionTime.sessionId) ?? 0),
+    );
+    if (staleLine) {
+        const message = `“${staleLine.description}” is already on another invoice, or its session has changed. Remove that line, or start again from the booking.`;
+        throw new Refusal('time_already_billed', message, { field: 'lines' });
+    }
 }
 
 export const invoiceCreateEdit = defineEdit({
@@ -42,6 +60,7 @@ export const invoiceCreateEdit = defineEdit({
     *decide(input) {
         const booking = yield* getRecord(bookingType, input.bookingId);
         const client = yield* getRecord(clientType, booking.clientId);
+        yield* assertTimeIsUnbilled(input);
         const [lastInvoice] = yield* findRecords(
             invoiceType,
             {},

@@ -4,7 +4,7 @@ import { formatDuration } from '../time/formatting';
 import { MINUTE_MS } from '../time/instants';
 import { centsSchema } from './amounts';
 
-/** Six decimals price a third of an hour to the cent at any rate up to $10,000. */
+/** Six decimals price any number of minutes to the cent at whole-dollar hourly rates up to $1,000. */
 export const QUANTITY_DECIMALS = 6;
 export const TAX_PERCENT_DECIMALS = 4;
 const MAX_QUANTITY = 100_000;

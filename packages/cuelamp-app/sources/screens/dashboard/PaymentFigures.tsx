@@ -1,6 +1,7 @@
-import { formatAmount, formatDate, getMonthStartDate, paymentTotalsEndpoint } from '@cuelamp/core';
+import { formatAmount, formatCompactAmount, formatDate, getMonthStartDate, paymentTotalsEndpoint } from '@cuelamp/core';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { AppText } from '@/components/AppText';
 import { BarChart, type BarGroup } from '@/components/BarChart';
 import { ReadState } from '@/components/ReadState';
 import { Section } from '@/components/Section';
@@ -26,12 +27,14 @@ export function PaymentFigures() {
         return {
             key: month,
             label: formatDate(month, 'shortMonth'),
+            caption: formatCompactAmount(amount),
             description: `${formatDate(month, 'monthYear')}: ${formatAmount(amount)}`,
             bars: [{ value: amount, color: isCurrent ? 'green' : 'divider' }],
             onPress: () => openScreen('Payments', getMonthPeriod(month)),
         };
     }
     const months = Array.from({ length: CHART_MONTH_COUNT }, (_, index) => getMonthStartDate(firstMonth, index));
+    const hasPayments = Boolean(currentTotal || totals.data?.months.length);
 
     return (
         <Section title={dashboardText.payments}>
@@ -43,7 +46,13 @@ export function PaymentFigures() {
             />
             <ReadState reads={[totals]}>
                 <View style={styles.chart}>
-                    <BarChart label={dashboardText.chartLabel} groups={months.map(buildBarGroup)} />
+                    {hasPayments ? (
+                        <BarChart label={dashboardText.chartLabel} groups={months.map(buildBarGroup)} />
+                    ) : (
+                        <AppText variant="detail" color="secondary">
+                            {dashboardText.noPayments}
+                        </AppText>
+                    )}
                 </View>
             </ReadState>
         </Section>

@@ -70,6 +70,11 @@ export function InvoiceMailSection({ invoice }: { invoice: Invoice }) {
     const canSendInvoice = isInvoiceOpen(invoice) && isInvoiceSendable(invoice) && canManageInvoices(membership);
     const lastMail = invoice.mails.at(-1);
 
+    function formatMailDetails({ requestedAt, requestedBy, recipient }: InvoiceMail): string {
+        const origin = joinDetails(formatDayAndTime(requestedAt), members.get(requestedBy)?.displayName);
+        return recipient ? `${origin}\n${text.recipient(recipient)}` : origin;
+    }
+
     if (!canRemind && !lastMail) return null;
     return (
         <>
@@ -92,11 +97,7 @@ export function InvoiceMailSection({ invoice }: { invoice: Invoice }) {
                         key={mail.id}
                         {...STATUS_APPEARANCES[mail.status]}
                         title={text.statuses[mail.kind][mail.status]}
-                        subtitle={joinDetails(
-                            formatDayAndTime(mail.requestedAt),
-                            members.get(mail.requestedBy)?.displayName,
-                            mail.recipient,
-                        )}
+                        subtitle={formatMailDetails(mail)}
                     />
                 ))}
             </Section>

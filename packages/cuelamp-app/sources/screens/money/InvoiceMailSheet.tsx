@@ -53,7 +53,9 @@ export function InvoiceMailSheet({ kind, invoice, onClose }: InvoiceMailSheetPro
     >({
         schema: hasEmailField ? emailFormSchema : savedEmailFormSchema,
         defaultValues: { email: savedEmail },
-        async onSubmit({ email }) {
+        async onSubmit(values) {
+            // An unchanged address is left out, so that a stale copy cannot overwrite a newer one.
+            const email = values.email === savedEmail ? undefined : values.email;
             try {
                 if (kind === 'reminder') await submitEdit(invoiceRemindEdit, { id, email });
                 else await submitEdit(invoiceSendEdit, { id, email, byEmail: true });

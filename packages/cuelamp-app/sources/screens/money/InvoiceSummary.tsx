@@ -33,8 +33,9 @@ const text = moneyText.invoice;
 function formatCaption(invoice: Invoice, today: string): string {
     if (invoice.status === 'paid') return text.paidInFull;
     if (invoice.status === 'void') return text.voided;
-    const state = invoice.status === 'draft' ? text.notSent : text.leftOf(formatAmount(invoice.total));
-    return joinDetails(state, formatDueDate(invoice, today));
+    const dueText = formatDueDate(invoice, today);
+    if (invoice.status === 'draft') return joinDetails(text.notSent, dueText);
+    return joinDetails(invoice.paid > 0 ? text.leftOf(formatAmount(invoice.total)) : text.toPay, dueText);
 }
 
 /** The client, status and balance of an invoice, with its primary action. */

@@ -12,7 +12,7 @@ const METHOD_ICONS: Record<PaymentMethod, IconName> = {
     other: 'wallet-outline',
 };
 
-interface PaymentRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'isPending' | 'onPress' | 'action'> {
+interface PaymentRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'isPending' | 'onPress'> {
     payment: Payment;
 }
 

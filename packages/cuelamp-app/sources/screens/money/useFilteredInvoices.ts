@@ -1,5 +1,6 @@
 import {
     buildInvoiceSearchFilter,
+    countDaysBetween,
     getInvoiceStatus,
     invoiceList,
     isInvoicePastDue,
@@ -18,7 +19,10 @@ export function isOpenInvoiceFilter(filter: InvoiceFilter): filter is OpenInvoic
     return ['unpaid', 'overdue', 'sent', 'partial'].includes(filter);
 }
 
-/** Open invoices are filtered on the device, which works offline and follows the clock. The rest are paged from the server. */
+/**
+ * Open invoices are filtered on the device, which works offline and follows the clock, and listed by due date.
+ * The other filters are paged from the server, newest first.
+ */
 export function useFilteredInvoices(filter: InvoiceFilter, search: string): RecordsResult<Invoice> {
     const time = useStudioTime();
     const isOpenFilter = isOpenInvoiceFilter(filter);
@@ -35,8 +39,8 @@ export function useFilteredInvoices(filter: InvoiceFilter, search: string): Reco
         return filter === 'unpaid' || getInvoiceStatus(invoice, time) === filter;
     }
     const searchFilter = buildInvoiceSearchFilter(search);
-    return {
-        ...openInvoices,
-        items: openInvoices.items.filter((invoice) => matchesFilter(invoice, searchFilter) && matchesStatus(invoice)),
-    };
+    const items = openInvoices.items
+        .filter((invoice) => matchesFilter(invoice, searchFilter) && matchesStatus(invoice))
+        .sort((left, right) => countDaysBetween(right.dueDate, left.dueDate));
+    return { ...openInvoices, items };
 }

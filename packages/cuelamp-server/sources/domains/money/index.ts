@@ -16,6 +16,7 @@ import { defineEditEffect, listWrittenRecords, type EditEffect } from '../../edi
 import { enqueueJob } from '../../jobs/job';
 import { readWorkspace } from '../../storage/recordRead';
 import type { Domain } from '../domain';
+import { clientRenameEffect } from './clientRename';
 import { invoiceMailJob } from './invoiceMailJob';
 import { renderInvoicePdf } from './invoicePdf';
 import { readPaymentTotals } from './paymentTotalsRead';
@@ -32,7 +33,7 @@ function createMailEffect(edit: EditDefinition): EditEffect {
 }
 
 export const moneyDomain: Domain = {
-    editEffects: [createMailEffect(invoiceSendEdit), createMailEffect(invoiceRemindEdit)],
+    editEffects: [createMailEffect(invoiceSendEdit), createMailEffect(invoiceRemindEdit), clientRenameEffect],
     jobs: [invoiceMailJob],
     registerRoutes(router, { database }) {
         router.addWorkspaceEndpoint(paymentTotalsEndpoint, async (period, { readContext }) => ({

@@ -25,6 +25,8 @@ const TOTALS_WIDTH = 250;
 const TOTALS_ROW_HEIGHT = 20;
 const BALANCE_ROW_HEIGHT = 32;
 const NOTE_MIN_HEIGHT = 40;
+/** An address with more lines than this is joined with commas, so that the letterhead fits on the first page. */
+const MAX_ADDRESS_LINES = 6;
 
 const LINE_COLUMNS: PdfColumn[] = [
     { title: 'Description', weight: 14 },
@@ -76,9 +78,6 @@ function drawColumns(document: PdfDocument, columns: TextColumn[]): void {
     }
     document.y = bottom + BLOCK_GAP;
 }
-
-/** An address with more lines than this is joined with commas, so that the letterhead fits on the first page. */
-const MAX_ADDRESS_LINES = 6;
 
 function listContactLines({ address, phone, email }: StudioDetails): TextLine[] {
     const addressLines = address.split(/\s*\n\s*/);
