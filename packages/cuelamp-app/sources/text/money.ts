@@ -109,6 +109,7 @@ export const moneyText = {
         upcoming: 'Coming up',
         sessionCount: (count: number) => formatCount(count, 'session'),
         noMatch: 'No matching bookings',
+        newBooking: 'New booking',
         pickerHint: `Bookings with unbilled time within ${UNBILLED_WINDOW_DAYS} days of today appear here. Any other booking can be billed from its session in Schedule.`,
     },
 };

@@ -1,15 +1,15 @@
-import { roomList, toLocalDate } from '@cuelamp/core';
+import { useState } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { ListScreen } from '@/components/ListScreen';
 import { ReadState } from '@/components/ReadState';
-import { Row } from '@/components/Row';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { setScreenParams } from '@/navigation/navigate';
-import { useRecordsById } from '@/sync/useRecords';
-import { useMembership } from '@/sync/WorkspaceProvider';
 import { dashboardText as text } from '@/text/dashboard';
-import { joinDetails } from '@/text/joinDetails';
+import { useStudioTime } from '../money/useStudioTime';
+import { SessionRow } from '../schedule/SessionRow';
+import { SessionSheet } from '../schedule/SessionSheet';
+import { useSessionLabels } from '../schedule/useSessionLabels';
 import { BOOKING_PERIODS, useBookedSessions } from './useBookedSessions';
 
 const PERIOD_OPTIONS = BOOKING_PERIODS.map((value) => ({ value, label: text.periods[value] }));
@@ -17,13 +17,15 @@ const PERIOD_OPTIONS = BOOKING_PERIODS.map((value) => ({ value, label: text.peri
 export function DashboardBookingsScreen({ period: periodParam }: { period?: string }) {
     const period = periodParam === 'week' ? 'week' : 'today';
     const { read, sessions, roomHours } = useBookedSessions(period);
-    const rooms = useRecordsById(roomList);
-    const { timezone } = useMembership();
-    const { formatDay, formatTimeRange } = useTimeFormat();
+    const { getRoomName } = useSessionLabels();
+    const { now, today } = useStudioTime();
+    const { zoneNote } = useTimeFormat();
+    const [openSessionId, setOpenSessionId] = useState<string>();
 
     return (
         <ListScreen
             title={text.bookings}
+            subtitle={zoneNote}
             toolbar={
                 <SegmentedControl
                     label={text.periodLabel}
@@ -40,14 +42,14 @@ export function DashboardBookingsScreen({ period: periodParam }: { period?: stri
                     items: sessions,
                 },
             ]}
-            renderRow={({ clientName, roomId, start, end }) => (
-                <Row
-                    title={clientName}
-                    subtitle={joinDetails(
-                        formatDay(toLocalDate(start, timezone)),
-                        formatTimeRange(start, end),
-                        rooms.get(roomId)?.name,
-                    )}
+            renderRow={(session) => (
+                <SessionRow
+                    session={session}
+                    now={now}
+                    details={getRoomName(session)}
+                    listDate={period === 'today' ? today : undefined}
+                    isPending={read.isPending(session.id)}
+                    onPress={() => setOpenSessionId(session.id)}
                 />
             )}
             empty={
@@ -55,6 +57,10 @@ export function DashboardBookingsScreen({ period: periodParam }: { period?: stri
                     <EmptyState icon="calendar-outline" title={text.nothingBooked} message={text.nothingBookedHint} />
                 </ReadState>
             }
-        />
+        >
+            {openSessionId !== undefined && (
+                <SessionSheet sessionId={openSessionId} onClose={() => setOpenSessionId(undefined)} />
+            )}
+        </ListScreen>
     );
 }

@@ -1,4 +1,11 @@
-import { formatDuration, matchesFilter, MINUTE_MS, toLocalDate, unbilledBookingsEndpoint } from '@cuelamp/core';
+import {
+    canEditSchedule,
+    formatDuration,
+    matchesFilter,
+    MINUTE_MS,
+    toLocalDate,
+    unbilledBookingsEndpoint,
+} from '@cuelamp/core';
 import { useState } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { ListScreen } from '@/components/ListScreen';
@@ -8,6 +15,7 @@ import { SearchField } from '@/components/SearchField';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { openScreen } from '@/navigation/navigate';
 import { useEndpoint } from '@/sync/useEndpoint';
+import { useMembership } from '@/sync/WorkspaceProvider';
 import { joinDetails } from '@/text/joinDetails';
 import { moneyText } from '@/text/money';
 import { useStudioTime } from './useStudioTime';
@@ -17,6 +25,7 @@ const text = moneyText.billing;
 export function UnbilledBookingsScreen() {
     const { now, timezone } = useStudioTime();
     const { formatDay } = useTimeFormat();
+    const canBook = canEditSchedule(useMembership());
     const [searchText, setSearchText] = useState('');
     const search = searchText.trim();
     const read = useEndpoint(unbilledBookingsEndpoint, {});
@@ -49,6 +58,7 @@ export function UnbilledBookingsScreen() {
                         icon="calendar-outline"
                         title={search ? text.noMatch : text.nothingToBill}
                         message={text.pickerHint}
+                        action={canBook && { label: text.newBooking, onPress: () => openScreen('NewBooking') }}
                     />
                 </ReadState>
             }
