@@ -71,6 +71,7 @@ const OUTCOMES: Record<number, Outcome> = {
 async function createLedger(studio: SampleStudio) {
     const storedRecords: Record<string, BaseRecord[]> = {
         [bookingType.collection]: await studio.read(findRecords(bookingType, {})),
+        [sessionType.collection]: await studio.read(findRecords(sessionType, {})),
         [clientType.collection]: await studio.read(findRecords(clientType, {})),
     };
     const store = createMemoryStore((collection) => storedRecords[collection] ?? []);

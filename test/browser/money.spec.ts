@@ -45,9 +45,9 @@ test('acceptance 7: an offline tick and payment queue as 2 edits and reach the w
     const checklistPath = `/prep/sessions/${session.id}`;
     const phone = await openApp(studio.frontdesk, checklistPath);
     await expect(phone.getByRole('checkbox', { name: 'Tune the piano' })).toBeVisible();
-    await phone.waitForFunction(
-        (invoiceId) => Object.values(localStorage).some((value) => value.includes(invoiceId)),
-        id,
+    // The invoice has not been opened: only the background read caches it.
+    await phone.waitForFunction(() =>
+        performance.getEntriesByType('resource').some(({ name }) => name.includes('invoices?open=true')),
     );
     await phone.context().setOffline(true);
 

@@ -1,6 +1,7 @@
 import { invoiceType, invoiceUpdateEdit, type Invoice } from '@cuelamp/core';
 import { useState } from 'react';
 import { EmptyState } from '@/components/EmptyState';
+import { pickChangedFields } from '@/components/forms/pickChangedFields';
 import { ReadState } from '@/components/ReadState';
 import { Screen } from '@/components/Screen';
 import { goBack } from '@/navigation/navigate';
@@ -21,13 +22,13 @@ function DraftEditor({ invoice }: { invoice: Invoice }) {
     return (
         <InvoiceForm
             initialValues={initialInvoice}
-            onSubmit={async (values) => {
-                // Unchanged fields are left out, so that they keep what someone else changed meanwhile.
-                const changedEntries = Object.entries(values).filter(
-                    ([field, value]) =>
-                        JSON.stringify(value) !== JSON.stringify(initialInvoice[field as keyof Invoice]),
-                );
-                await submitEdit(invoiceUpdateEdit, { ...Object.fromEntries(changedEntries), id: invoice.id });
+            onSubmit={async ({ lines, ...terms }) => {
+                const haveLinesChanged = JSON.stringify(lines) !== JSON.stringify(initialInvoice.lines);
+                await submitEdit(invoiceUpdateEdit, {
+                    ...pickChangedFields(terms, initialInvoice),
+                    id: invoice.id,
+                    lines: haveLinesChanged ? lines : undefined,
+                });
                 goBack();
             }}
         />
