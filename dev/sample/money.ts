@@ -154,7 +154,7 @@ function addInvoice(
             getInstant(1),
         );
     }
-    if (outcome === 'paid' || outcome === 'corrected') recordPayment(total, 1 + (index % 9));
+    if (outcome === 'paid' || outcome === 'corrected') recordPayment(total, 1 + (index % 4));
     if (outcome === 'overdue' && mails.length > 0)
         ledger.applyEdit('frontdesk', invoiceRemindEdit, { id }, getInstant(PAYMENT_TERM_DAYS + 2));
     ledger.markMailsSent(id);

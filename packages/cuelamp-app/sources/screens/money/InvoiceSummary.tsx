@@ -29,6 +29,8 @@ import { PaymentRecordSheet } from './PaymentRecordSheet';
 import { useStudioTime } from './useStudioTime';
 
 const text = moneyText.invoice;
+/** The number of characters that fit at the hero size on a 320-point screen. */
+const MAX_HERO_LENGTH = 11;
 
 function formatCaption(invoice: Invoice, today: string): string {
     if (invoice.status === 'paid') return text.paidInFull;
@@ -45,6 +47,7 @@ export function InvoiceSummary({ invoice, isPending }: { invoice: Invoice; isPen
     const [openSheet, setOpenSheet] = useState<'payment' | 'send'>();
     const closeSheet = () => setOpenSheet(undefined);
     const isOpen = isInvoiceOpen(invoice);
+    const amountText = formatAmount(isOpen ? getInvoiceBalance(invoice) : invoice.total);
 
     return (
         <>
@@ -60,11 +63,11 @@ export function InvoiceSummary({ invoice, isPending }: { invoice: Invoice; isPen
                 </Inline>
                 <View>
                     <AppText
-                        variant="hero"
+                        variant={amountText.length > MAX_HERO_LENGTH ? 'figure' : 'hero'}
                         color={invoice.status === 'void' ? 'secondary' : 'text'}
                         maxFontSizeMultiplier={1.3}
                     >
-                        {formatAmount(isOpen ? getInvoiceBalance(invoice) : invoice.total)}
+                        {amountText}
                     </AppText>
                     <AppText variant="detail" color="secondary">
                         {formatCaption(invoice, time.today)}
@@ -84,4 +87,4 @@ export function InvoiceSummary({ invoice, isPending }: { invoice: Invoice; isPen
     );
 }
 
-const styles = StyleSheet.create({ clientName: { flex: 1 } });
+const styles = StyleSheet.create({ clientName: { flex: 1, minWidth: 0 } });

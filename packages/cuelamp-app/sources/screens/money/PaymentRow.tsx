@@ -41,7 +41,7 @@ export function PaymentRow({ payment, ...rowProps }: PaymentRowProps) {
 const styles = StyleSheet.create({
     amount: (isReversed: boolean) => ({
         flexShrink: 0,
-        maxWidth: '50%',
+        maxWidth: '60%',
         textDecorationLine: isReversed ? 'line-through' : 'none',
     }),
 });
