@@ -3,6 +3,7 @@ import { defineEdit } from '../../edits/edit';
 import { idSchema } from '../../fields';
 import { deleteRecord } from '../../records/changes';
 import { findRecords, getRecord } from '../../records/reads';
+import { releaseBankTransaction } from '../bank/bankTransactionRelease';
 import { canEditExpenses, describeExpense, expenseType } from './expense';
 import { receiptType } from './receipt';
 import { releaseReceipt } from './receiptLinks';
@@ -18,7 +19,11 @@ export const expenseDeleteEdit = defineEdit({
         const expense = yield* getRecord(expenseType, id);
         const receipts = yield* findRecords(receiptType, { expenseId: id });
         return {
-            changes: [deleteRecord(expenseType, expense), ...receipts.map(releaseReceipt)],
+            changes: [
+                deleteRecord(expenseType, expense),
+                ...receipts.map(releaseReceipt),
+                ...(yield* releaseBankTransaction(expense)),
+            ],
             summary: `Delete the expense of ${describeExpense(expense)}`,
         };
     },

@@ -23,6 +23,7 @@ export * from './receiptDelete';
 export * from './receiptFiles';
 export * from './receiptMatch';
 export * from './receiptRead';
+export * from './receiptSuggestions';
 export * from './receiptUnmatch';
 
 export const expensesArea: Area = {

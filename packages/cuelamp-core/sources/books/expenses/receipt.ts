@@ -74,3 +74,26 @@ export const receiptList = defineList({
         orderBy: { field: 'uploadedAt', direction: 'desc' },
     }),
 });
+
+/** What is known about a purchase so far. */
+export interface ReceiptDetails {
+    vendor: string | null;
+    date: string | null;
+    /** In dollar cents, like `tax`. */
+    amount: number | null;
+    tax: number | null;
+}
+
+/** Returns the currency of the document when it is not US dollars. */
+export function getForeignCurrency({ extracted }: Pick<Receipt, 'extracted'>): string | undefined {
+    return extracted?.currency && extracted.currency !== 'USD' ? extracted.currency : undefined;
+}
+
+/** Prefers reviewed values to extracted ones. Amounts in another currency are left out, so they never pass as dollars. */
+export function getReceiptDetails({ extracted, reviewed }: Pick<Receipt, 'extracted' | 'reviewed'>): ReceiptDetails {
+    if (reviewed) return reviewed;
+    if (!extracted) return { vendor: null, date: null, amount: null, tax: null };
+    const { vendor, date, total, tax } = extracted;
+    if (getForeignCurrency({ extracted })) return { vendor, date, amount: null, tax: null };
+    return { vendor, date, amount: total, tax };
+}

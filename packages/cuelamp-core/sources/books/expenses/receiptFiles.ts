@@ -3,7 +3,7 @@ import { defineDownload, defineWorkspaceEndpoint } from '../../api/endpoint';
 import { idSchema, LIMITS } from '../../fields';
 import { Refusal } from '../../refusal';
 import { canEditExpenses } from './expense';
-import { receiptSchema } from './receipt';
+import { receiptSchema, type Receipt } from './receipt';
 
 /** The text parts of an upload. The document is the part named "file". */
 export const receiptUploadFieldsSchema = z.object({
@@ -35,7 +35,18 @@ export const receiptPageDownload = defineDownload({
     isAllowed: canEditExpenses,
 });
 
+const FILE_EXTENSIONS: Record<Receipt['mime'], string> = {
+    'image/jpeg': 'jpg',
+    'image/png': 'png',
+    'application/pdf': 'pdf',
+};
+
+export function getReceiptFileName({ id, mime }: Receipt): string {
+    return `receipt-${id.slice(0, 8)}.${FILE_EXTENSIONS[mime]}`;
+}
+
 const RECEIPT_FILE_ERRORS = {
+    invalid_upload: [400, 'Send a complete multipart form with id, aiConsent and one file.'],
     empty_file: [400, 'This file is empty. Choose another.'],
     unsupported_file: [400, 'This file isn’t a JPEG, PNG or PDF. Choose another.'],
     damaged_file: [400, 'This file is damaged or incomplete. Save or photograph it again.'],
@@ -44,6 +55,7 @@ const RECEIPT_FILE_ERRORS = {
     too_large: [413, 'A receipt can be at most 10 MB.'],
     too_many_pixels: [413, 'A receipt can be at most 100 megapixels.'],
     too_many_pages: [413, `A receipt can have at most ${LIMITS.receiptPages} pages.`],
+    storage_unavailable: [503, 'The studio’s file storage isn’t working right now. Try again in a moment.'],
 } as const;
 export type ReceiptFileErrorCode = keyof typeof RECEIPT_FILE_ERRORS;
 
