@@ -1,5 +1,109 @@
+import { formatCount, type ExpenseSuggestion, type Receipt, type ReceiptReadFailure } from '@cuelamp/core';
+
 export const receiptsText = {
     title: 'Receipts',
+    receipt: 'Receipt',
+    sections: { unmatched: 'To review', matched: 'Matched' },
+    added: (day: string) => `Added ${day}`,
+    addedBy: (name: string, day: string) => `Added by ${name}, ${day}`,
+    status: {
+        uploading: 'Uploading',
+        reading: 'Reading',
+        review: 'Review',
+        matched: 'Matched',
+        failed: 'Not read',
+    } satisfies Record<Receipt['status'], string>,
+    empty: {
+        title: 'No receipts yet',
+        message: 'Photograph a receipt or choose a PDF, check its details, and it’s in the books.',
+    },
+    missing: { title: 'Receipt not found', message: 'It may have been deleted.' },
+    capture: {
+        camera: 'Capture',
+        library: 'Photos',
+        files: 'Choose file',
+        formats: 'A photo, or a PDF of up to 10 MB.',
+        offline: 'Receipts can’t be uploaded while you’re offline.',
+        preparing: 'Preparing…',
+        uploading: 'Uploading',
+        enterManually: 'Enter by hand',
+        failedTitle: 'The receipt wasn’t added',
+        conversionFailed: 'This photo can’t be converted on this device. Save it as a JPEG and choose that.',
+        openSettings: 'Open Settings',
+        denied: {
+            camera: {
+                title: 'Camera access is off',
+                message: 'In your phone’s Settings, open Cuelamp and allow Camera. Choose file works without it.',
+            },
+            library: {
+                title: 'Photo access is off',
+                message: 'In your phone’s Settings, open Cuelamp and allow Photos. Choose file works without it.',
+            },
+        },
+    },
+    manual: {
+        title: 'Enter the receipt',
+        declined: 'Nothing was sent. The file is still only on this device.',
+        keepCopy: 'Keep a copy with the studio’s records',
+        keepCopyFooter: 'A copy goes to the studio’s own server and isn’t sent to the AI reader.',
+        offline: 'Needs internet to keep a copy. Turn that off to save the expense now.',
+    },
+    document: {
+        page: (pageNumber: number) => `Receipt, page ${pageNumber}`,
+        pageOf: (pageNumber: number, pageCount: number) => `Page ${pageNumber} of ${pageCount}`,
+        expand: 'Enlarge the receipt',
+        collapse: 'Shrink the receipt',
+        unavailable: 'The preview didn’t load',
+        share: 'Share the original',
+    },
+    reading: { title: 'Reading the receipt…', message: 'The details appear below. You can also type them now.' },
+    failureTitle: 'Enter the details by hand',
+    failures: {
+        no_reader: 'No receipt reader is set up on this server.',
+        no_consent: 'The reader wasn’t allowed to read this receipt.',
+        unavailable: 'The reader is busy or can’t be reached.',
+        timeout: 'The reader took too long to answer.',
+        rejected: 'The reader turned the request down. Whoever runs the studio’s server should check its settings.',
+        refused: 'The reader declined to read this document.',
+        invalid_reply: 'The reader’s answer was incomplete.',
+        unreadable: 'The reader found no vendor or total. A sharper photo may help.',
+    } satisfies Record<ReceiptReadFailure, string>,
+    review: {
+        title: 'Review receipt',
+        checkDetails: 'Read by AI. Check the details against the receipt.',
+        missingDate: 'No date was found, so this is the day the receipt was added. Change it if needed.',
+        currencyTitle: (currency: string, total: string | undefined) =>
+            total ? `This receipt is for ${total} ${currency}` : `This receipt is in ${currency}`,
+        currencyMessage: 'Enter what the studio was charged in dollars.',
+        duplicateTitle: 'Likely duplicate',
+        sameFile: 'This same file has been added twice.',
+        samePurchase: 'Another receipt has the same vendor, date and total.',
+        duplicateExpense: (expense: string) => `${expense} is already in the books, with a receipt.`,
+        similarExpense: (expense: string, day: string) => `${expense} is already in the books, on ${day}.`,
+        view: 'View',
+    },
+    match: {
+        title: 'Match to an expense',
+        reason({ hasSameAmount, dayCount }: ExpenseSuggestion): string {
+            const interval = dayCount === 0 ? 'same day' : `${formatCount(dayCount, 'day')} apart`;
+            return `${hasSameAmount ? 'Same' : 'Different'} amount, ${interval}`;
+        },
+        newExpense: 'New expense',
+        search: 'Find another expense',
+        noResults: 'No expense without a receipt matches that',
+        keepsValues: (amount: string, category: string) => `The expense stays ${amount}, under ${category}.`,
+        submit: 'Match expense',
+        create: 'Create expense',
+        done: 'Receipt matched',
+        matchedTo: 'Matched to',
+        unmatch: 'Unmatch',
+    },
+    delete: {
+        action: 'Delete receipt',
+        title: 'Delete this receipt?',
+        message: 'Its file is removed for good. An expense matched to it stays in the books.',
+        done: 'Receipt deleted',
+    },
     consent: {
         title: (readerName: string) => `Share receipts with ${readerName}?`,
         message: (readerName: string) =>

@@ -13,9 +13,10 @@ interface CategoryFieldProps {
     control: ExpenseFormControl;
     /** The vendor's latest expense. Its category fills the field unless the user has chosen one. */
     latestExpense: Expense | undefined;
+    fallbackCategory?: string | null;
 }
 
-export function CategoryField({ control, latestExpense }: CategoryFieldProps) {
+export function CategoryField({ control, latestExpense, fallbackCategory }: CategoryFieldProps) {
     const labels = expensesText.fields;
     const {
         field: { value, onChange },
@@ -23,7 +24,7 @@ export function CategoryField({ control, latestExpense }: CategoryFieldProps) {
     const categories = useExpenseCategories();
     const isWide = useIsWideLayout();
 
-    const lastCategory = latestExpense?.category ?? '';
+    const defaultCategory = latestExpense?.category ?? fallbackCategory ?? '';
     const autofilledCategory = useRef('');
     const autofillCategory = useEffectEvent((category: string) => {
         const isChosenByUser = value !== '' && value !== autofilledCategory.current;
@@ -31,7 +32,7 @@ export function CategoryField({ control, latestExpense }: CategoryFieldProps) {
         autofilledCategory.current = category;
         onChange(category);
     });
-    useEffect(() => autofillCategory(lastCategory), [lastCategory]);
+    useEffect(() => autofillCategory(defaultCategory), [defaultCategory]);
 
     /** Adopts the spelling of a known category, so that "rent" and "Rent" stay one row in reports. */
     function handleTextChange(text: string): void {
@@ -46,7 +47,7 @@ export function CategoryField({ control, latestExpense }: CategoryFieldProps) {
                 name="category"
                 label={labels.category}
                 placeholder={labels.categoryPlaceholder}
-                hint={latestExpense && value === lastCategory ? labels.lastCategory(latestExpense.vendor) : undefined}
+                hint={latestExpense?.category === value ? labels.lastCategory(latestExpense.vendor) : undefined}
                 onChangeText={handleTextChange}
             />
             <ChipGroup

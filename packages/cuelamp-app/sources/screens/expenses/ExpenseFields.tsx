@@ -50,12 +50,14 @@ export function buildExpenseFormValues({ vendor, date, amount, category, tax, no
 interface ExpenseFieldsProps {
     control: ExpenseFormControl;
     amountLabel?: string;
+    /** Fills the category for a vendor without earlier expenses. */
+    fallbackCategory?: string | null;
     hasTax?: boolean;
     hasNote?: boolean;
 }
 
 /** The fields of `expenseFormSchema`. Render them in a padded `Section`. */
-export function ExpenseFields({ control, amountLabel, hasTax, hasNote }: ExpenseFieldsProps) {
+export function ExpenseFields({ control, amountLabel, fallbackCategory, hasTax, hasNote }: ExpenseFieldsProps) {
     const labels = expensesText.fields;
     const { field: vendor } = useController({ control, name: 'vendor' });
     const { completions, latestExpense } = useVendorHistory(vendor.value);
@@ -87,7 +89,7 @@ export function ExpenseFields({ control, amountLabel, hasTax, hasNote }: Expense
                 <AmountField control={control} name="amount" label={amountLabel ?? labels.amount} />
                 {hasTax ? taxField : dateField}
             </FieldPair>
-            <CategoryField control={control} latestExpense={latestExpense} />
+            <CategoryField control={control} latestExpense={latestExpense} fallbackCategory={fallbackCategory} />
             {hasNote && <TextField control={control} name="note" label={labels.note} placeholder={labels.optional} />}
         </>
     );

@@ -1,17 +1,39 @@
-import { canReadExpenses } from '@cuelamp/core';
+import { canEditExpenses, canReadExpenses, expenseList } from '@cuelamp/core';
 import type { AppArea } from '@/navigation/appArea';
+import { useRecords } from '@/sync/useRecords';
 import { expensesText } from '@/text/expenses';
+import { receiptsText } from '@/text/receipts';
+import { ReceiptScreen } from '../receipts/ReceiptScreen';
+import { ReceiptsScreen } from '../receipts/ReceiptsScreen';
+import { ExpenseScreen } from './ExpenseScreen';
 import { ExpensesScreen } from './ExpensesScreen';
 
 declare module '@/navigation/appArea' {
     interface ScreenParams {
+        Receipts: NoParams;
+        Receipt: { id: string };
         Expenses: { from?: string; to?: string; category?: string; hasReceipt?: string; view?: 'all' | 'reconcile' };
         Expense: { id: string };
     }
 }
 
+/** Keeps the latest expenses cached, so that they can be edited offline. */
+function RecentExpensesCache(): null {
+    useRecords(expenseList, {}, { isPaged: true });
+    return null;
+}
+
 export const expensesArea: AppArea = {
+    Background: RecentExpensesCache,
     screens: {
+        Receipts: {
+            path: 'receipts',
+            tab: 'More',
+            Component: ReceiptsScreen,
+            isAllowed: canEditExpenses,
+            menu: { section: 'books', title: receiptsText.title, icon: 'receipt-outline', color: 'amber' },
+        },
+        Receipt: { path: 'receipts/:id', tab: 'More', Component: ReceiptScreen, isAllowed: canEditExpenses },
         Expenses: {
             path: 'expenses',
             tab: 'More',
@@ -19,5 +41,6 @@ export const expensesArea: AppArea = {
             isAllowed: canReadExpenses,
             menu: { section: 'books', title: expensesText.title, icon: 'wallet-outline', color: 'violet' },
         },
+        Expense: { path: 'expenses/:id', tab: 'More', Component: ExpenseScreen, isAllowed: canReadExpenses },
     },
 };

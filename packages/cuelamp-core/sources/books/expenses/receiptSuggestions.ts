@@ -46,6 +46,11 @@ function isPlausibleMatch({ hasSameAmount, hasSameVendor, dayCount }: ExpenseSug
     return hasSameAmount ? dayCount <= MATCH_WINDOW_DAYS : hasSameVendor && dayCount <= SAME_VENDOR_WINDOW_DAYS;
 }
 
+/** A likely match is safe to preselect. A weekly purchase of the same amount is too far apart to be one. */
+export function isLikelyReceiptMatch({ hasSameAmount, hasSameVendor, dayCount }: ExpenseSuggestion): boolean {
+    return hasSameAmount && hasSameVendor && dayCount <= SAME_VENDOR_WINDOW_DAYS;
+}
+
 function compareSuggestions(left: ExpenseSuggestion, right: ExpenseSuggestion): number {
     return (
         Number(right.hasSameAmount) - Number(left.hasSameAmount) ||
