@@ -20,6 +20,7 @@ export const expensesText = {
         category: 'Category',
         categoryPlaceholder: 'Choose one or type your own',
         categories: 'Suggested categories',
+        clearCategory: 'Clear category',
         lastCategory: (vendor: string) => `Last used for ${vendor}`,
         note: 'Note',
         optional: 'Optional',

@@ -43,7 +43,7 @@ export const receiptsText = {
     },
     manual: {
         title: 'Enter the receipt',
-        declined: 'Nothing was sent. The file is still only on this device.',
+        declined: 'The file hasn’t left this device.',
         keepCopy: 'Keep a copy with the studio’s records',
         keepCopyFooter: 'A copy goes to the studio’s own server and isn’t sent to the AI reader.',
         offline: 'Needs internet to keep a copy. Turn that off to save the expense now.',

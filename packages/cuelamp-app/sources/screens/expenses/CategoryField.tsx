@@ -3,11 +3,15 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { ChipGroup } from '@/components/ChipGroup';
 import { TextField } from '@/components/forms/TextField';
+import { IconButton } from '@/components/IconButton';
 import { Stack } from '@/components/Stack';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { expensesText } from '@/text/expenses';
 import type { ExpenseFormControl } from './ExpenseFields';
 import { useExpenseCategories } from './useExpenseCategories';
+
+/** A mouse cannot scroll sideways, so a wide layout wraps the chips. Typing reveals the others. */
+const MAX_WRAPPED_CHIP_COUNT = 7;
 
 interface CategoryFieldProps {
     control: ExpenseFormControl;
@@ -40,6 +44,20 @@ export function CategoryField({ control, latestExpense, fallbackCategory }: Cate
         onChange(category.length === text.length ? category : text);
     }
 
+    const matchingCategories = categories.includes(value)
+        ? []
+        : categories.filter((category) => category.toLowerCase().includes(value.trim().toLowerCase()));
+    const visibleCategories = isWide ? matchingCategories.slice(0, MAX_WRAPPED_CHIP_COUNT) : matchingCategories;
+    const clearButton = (
+        <IconButton
+            icon="close-circle"
+            size={18}
+            color="secondary"
+            label={labels.clearCategory}
+            onPress={() => onChange('')}
+        />
+    );
+
     return (
         <Stack gap="xs">
             <TextField
@@ -48,15 +66,18 @@ export function CategoryField({ control, latestExpense, fallbackCategory }: Cate
                 label={labels.category}
                 placeholder={labels.categoryPlaceholder}
                 hint={latestExpense?.category === value ? labels.lastCategory(latestExpense.vendor) : undefined}
+                trailing={value !== '' && clearButton}
                 onChangeText={handleTextChange}
             />
-            <ChipGroup
-                isScrollable={!isWide}
-                label={labels.categories}
-                options={categories.map((category) => ({ value: category, label: category }))}
-                value={value}
-                onChange={onChange}
-            />
+            {visibleCategories.length > 0 && (
+                <ChipGroup
+                    isScrollable={!isWide}
+                    label={labels.categories}
+                    options={visibleCategories.map((category) => ({ value: category, label: category }))}
+                    value={undefined}
+                    onChange={onChange}
+                />
+            )}
         </Stack>
     );
 }

@@ -10,6 +10,7 @@ import { useReceiptUpload, type ReceiptDraft } from '@/sync/useReceiptUpload';
 import { expensesText } from '@/text/expenses';
 import { receiptsText } from '@/text/receipts';
 import { buildExpenseFormValues, ExpenseFields } from '../expenses/ExpenseFields';
+import { DocumentPreview } from './DocumentPreview';
 import { ExpenseMatchSection } from './ExpenseMatchSection';
 import { UploadProgress } from './UploadProgress';
 import { useReceiptForm } from './useReceiptForm';
@@ -54,6 +55,9 @@ export function ManualReceiptSheet({
             isDirty={form.isDirty}
             onClose={abortAndClose}
         >
+            {draft?.file.mimeType?.startsWith('image/') && (
+                <DocumentPreview pages={[{ pageNumber: 1, uri: draft.file.uri }]} isCollapsible />
+            )}
             <Section isPadded>
                 <ExpenseFields control={form.control} amountLabel={expensesText.fields.total} hasTax />
             </Section>

@@ -1,6 +1,7 @@
 import {
     getReceiptFileName,
     idSchema,
+    memberList,
     receiptDeleteEdit,
     receiptFileDownload,
     receiptType,
@@ -15,12 +16,14 @@ import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { useAction } from '@/hooks/useAction';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { useShareDownload } from '@/sync/useEndpoint';
-import { useRecord } from '@/sync/useRecords';
+import { useReceiptPages } from '@/sync/useReceiptPages';
+import { useRecord, useRecordsById } from '@/sync/useRecords';
 import { receiptsText } from '@/text/receipts';
 import { DeleteSection } from '../expenses/DeleteSection';
+import { DocumentPreview } from './DocumentPreview';
 import { MatchedExpenseSection } from './MatchedExpenseSection';
-import { ReceiptDocument } from './ReceiptDocument';
 import { ReceiptReview } from './ReceiptReview';
 
 /** The result of a read normally arrives as a live event. Polling covers a network that blocks sockets. */
@@ -39,6 +42,14 @@ function ShareButton({ receipt }: { receipt: Receipt }) {
             onPress={shareOriginal}
         />
     );
+}
+
+function ReceiptDocument({ receipt, isCollapsible }: { receipt: Receipt; isCollapsible: boolean }) {
+    const pages = useReceiptPages(receipt);
+    const uploader = useRecordsById(memberList).get(receipt.uploadedBy);
+    const { formatDayAndTime } = useTimeFormat();
+    const footer = uploader && receiptsText.addedBy(uploader.displayName, formatDayAndTime(receipt.uploadedAt));
+    return <DocumentPreview pages={pages} isCollapsible={isCollapsible} footer={footer} />;
 }
 
 export function ReceiptScreen({ id }: { id: string }) {
@@ -69,7 +80,7 @@ export function ReceiptScreen({ id }: { id: string }) {
         >
             <Stack gap="lg" style={isWide && styles.columns}>
                 <Stack style={isWide && styles.column}>
-                    <ReceiptDocument receipt={receipt} />
+                    <ReceiptDocument receipt={receipt} isCollapsible={!isWide && !receipt.expenseId} />
                 </Stack>
                 <Stack gap="lg" style={isWide && styles.column}>
                     {receipt.expenseId ? (

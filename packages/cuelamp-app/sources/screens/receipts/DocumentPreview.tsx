@@ -1,40 +1,41 @@
-import { memberList, type Receipt } from '@cuelamp/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { Section } from '@/components/Section';
-import { useIsWideLayout } from '@/hooks/useIsWideLayout';
-import { useTimeFormat } from '@/hooks/useTimeFormat';
-import { useRecordsById } from '@/sync/useRecords';
+import type { DocumentPage } from '@/sync/useReceiptPages';
 import { receiptsText } from '@/text/receipts';
-import { ReceiptPage } from './ReceiptPage';
+import { PageImage } from './PageImage';
 
 const labels = receiptsText.document;
 
-/** The rendered pages of a receipt. A phone starts with a small first page, so that the form stays in view. */
-export function ReceiptDocument({ receipt }: { receipt: Receipt }) {
-    const isWide = useIsWideLayout();
+interface DocumentPreviewProps {
+    pages: DocumentPage[];
+    /** Starts as a small first page with a button that expands it, so that a form below stays in view. */
+    isCollapsible: boolean;
+    /** Shown under the expanded pages. */
+    footer?: string;
+}
+
+export function DocumentPreview({ pages, isCollapsible, footer }: DocumentPreviewProps) {
     const [isExpanded, setIsExpanded] = useState(false);
-    const uploader = useRecordsById(memberList).get(receipt.uploadedBy);
-    const { formatDayAndTime } = useTimeFormat();
-    const isCompact = !isWide && !isExpanded;
-    const pageCount = Math.max(...receipt.pageNumbers);
+    const isCompact = isCollapsible && !isExpanded;
+    const pageCount = pages.at(-1)?.pageNumber ?? 0;
 
     return (
-        <Section footer={uploader && receiptsText.addedBy(uploader.displayName, formatDayAndTime(receipt.uploadedAt))}>
-            {(isCompact ? [1] : receipt.pageNumbers).map((pageNumber) => (
-                <View key={pageNumber} style={styles.backdrop}>
-                    <ReceiptPage receiptId={receipt.id} pageNumber={pageNumber} isCompact={isCompact} />
+        <Section footer={isCompact ? undefined : footer}>
+            {(isCompact ? pages.slice(0, 1) : pages).map((page) => (
+                <View key={page.uri} style={styles.backdrop}>
+                    <PageImage {...page} isCompact={isCompact} />
                     {pageCount > 1 && (
                         <AppText variant="caption" align="center" style={styles.pageLabel}>
-                            {labels.pageOf(pageNumber, pageCount)}
+                            {labels.pageOf(page.pageNumber, pageCount)}
                         </AppText>
                     )}
                 </View>
             ))}
-            {!isWide && (
+            {isCollapsible && (
                 <View style={styles.expandButton}>
                     <IconButton
                         icon={isExpanded ? 'contract-outline' : 'expand-outline'}

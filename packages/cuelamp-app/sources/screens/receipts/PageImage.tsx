@@ -1,29 +1,27 @@
-import { receiptPageDownload } from '@cuelamp/core';
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Spinner } from '@/components/Spinner';
-import { useImageSource } from '@/sync/useImageSource';
+import type { DocumentPage } from '@/sync/useReceiptPages';
 import { useConnectionState } from '@/sync/useSyncState';
 import { commonText } from '@/text/common';
 import { receiptsText } from '@/text/receipts';
 
-const COMPACT_HEIGHT = 200;
+const COMPACT_HEIGHT = 180;
 const IMAGE_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
 
-interface ReceiptPageProps {
-    receiptId: string;
-    pageNumber: number;
+interface PageImageProps extends DocumentPage {
     /** Fits the page into a fixed height instead of filling the width. */
     isCompact: boolean;
 }
 
-export function ReceiptPage({ receiptId, pageNumber, isCompact }: ReceiptPageProps) {
-    const source = useImageSource(receiptPageDownload, { id: receiptId, page: pageNumber });
+export function PageImage({ pageNumber, uri, headers, isCompact }: PageImageProps) {
+    // In a browser, expo-image downloads again whenever this object changes.
+    const source = useMemo(() => ({ uri, headers }), [uri, headers]);
     const isOffline = useConnectionState().status === 'offline';
     const [aspectRatio, setAspectRatio] = useState<number>();
     const [hasFailed, setHasFailed] = useState(false);
@@ -42,21 +40,19 @@ export function ReceiptPage({ receiptId, pageNumber, isCompact }: ReceiptPagePro
     return (
         <View style={[styles.page, isCompact || !aspectRatio ? styles.compactPage : styles.fullPage(aspectRatio)]}>
             {!aspectRatio && <Spinner />}
-            {source && (
-                <Image
-                    source={source}
-                    accessible
-                    accessibilityLabel={receiptsText.document.page(pageNumber)}
-                    contentFit="contain"
-                    // A disk cache would keep receipts on the device after sign-out.
-                    cachePolicy="memory"
-                    // The page is enlarged without being loaded again.
-                    allowDownscaling={false}
-                    onLoad={({ source: { width, height } }) => setAspectRatio(width / height)}
-                    onError={() => setHasFailed(true)}
-                    style={IMAGE_STYLE}
-                />
-            )}
+            <Image
+                source={source}
+                accessible
+                accessibilityLabel={receiptsText.document.page(pageNumber)}
+                contentFit="contain"
+                // A disk cache would keep receipts on the device after sign-out.
+                cachePolicy="memory"
+                // The page is enlarged without being loaded again.
+                allowDownscaling={false}
+                onLoad={({ source: { width, height } }) => setAspectRatio(width / height)}
+                onError={() => setHasFailed(true)}
+                style={IMAGE_STYLE}
+            />
         </View>
     );
 }
