@@ -27,6 +27,7 @@ export const timesheetsText = {
         people: 'People',
         everyone: 'Everyone',
         openTimesheet: (name: string, summary: string) => `${name}, ${summary}. Open timesheet`,
+        openDay: (name: string, description: string) => `${name}, ${description}`,
         dayTotal: 'Day total',
         notClockedIn: 'No clock-in',
         openSince: (time: string) => `Since ${time}`,
@@ -49,6 +50,7 @@ export const timesheetsText = {
         end: 'Set the clock-out',
         requestCorrection: 'Ask for a correction',
         add: 'Add a missed shift',
+        addClockIn: 'Add a missed clock-in',
         requestMissed: 'Report a missed shift',
         void: 'Void this shift',
         voidMessage: 'It will count as no hours. Its times stay in the history.',
@@ -69,7 +71,7 @@ export const timesheetsText = {
         clockedIn: 'Clocked in',
         clockedOut: 'Clocked out',
         otherChange: 'The shift was changed',
-        sources: { app: 'in the app', lockscreen: 'from the Lock Screen', web: 'in a browser' },
+        sources: { app: 'from the app', lockscreen: 'from the Lock Screen', web: 'from a browser' },
         previousTimes: (day: string, times: string) => `Before: ${day} · ${times}`,
     },
 
@@ -106,6 +108,7 @@ export const timesheetsText = {
         addFor: (name: string, day: string) => `Plan a shift for ${name} on ${day}`,
         change: 'Planned shift',
         changeFor: (name: string, day: string, times: string) => `${name}, ${day}, ${times}`,
+        until: (time: string) => `to ${time}`,
         copyWeek: 'Copy last week',
         copyTitle: 'Copy last week’s plan?',
         copyMessage: (count: number) =>

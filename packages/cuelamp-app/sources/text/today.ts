@@ -13,6 +13,8 @@ export const todayText = {
     nobodyOnShift: 'Nobody is clocked in',
     upNext: 'Up next',
     nothingBooked: 'Nothing is booked yet',
+    forgotClockOut: 'Forgot to clock out?',
+    correctShift: 'Correct it',
     yourShift: 'Your shift',
     lastShift: (duration: string, time: string) => `Clocked out ${time} after ${duration}`,
     nextShift: (time: string) => `Next shift ${time}`,

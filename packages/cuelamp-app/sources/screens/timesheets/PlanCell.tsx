@@ -17,7 +17,7 @@ interface PlanCellProps {
 
 /** One member's planned shifts on one day, or a button that plans the first. */
 export function PlanCell({ day, member, isPending, onSelect }: PlanCellProps) {
-    const { formatTime } = useTimeFormat();
+    const { formatTime, formatTimeRange } = useTimeFormat();
     const dayName = formatDate(day.date, 'longWeekday');
     if (day.plannedShifts.length === 0 && member.active) {
         return (
@@ -31,7 +31,7 @@ export function PlanCell({ day, member, isPending, onSelect }: PlanCellProps) {
         );
     }
     return day.plannedShifts.map((plannedShift) => {
-        const times = `${formatTime(plannedShift.start)}–${formatTime(plannedShift.end)}`;
+        const times = formatTimeRange(plannedShift.start, plannedShift.end);
         return (
             <Tappable
                 key={plannedShift.id}
@@ -39,8 +39,11 @@ export function PlanCell({ day, member, isPending, onSelect }: PlanCellProps) {
                 onPress={() => onSelect({ date: day.date, plannedShift })}
                 style={[styles.target, styles.plannedTarget]}
             >
-                <AppText variant="captionStrong" color="blue" align="center">
-                    {times}
+                <AppText variant="detailStrong" color="blue" align="center">
+                    {formatTime(plannedShift.start)}
+                </AppText>
+                <AppText variant="caption" color="blue" align="center">
+                    {timesheetsText.plan.until(formatTime(plannedShift.end))}
                 </AppText>
                 {isPending(plannedShift.id) && (
                     <Icon name="cloud-upload-outline" size={14} color="amber" label={commonText.waitingToSync} />

@@ -19,6 +19,7 @@ export function ShiftAddSheet({ memberId, initialTimes, onSaved, onClose }: Shif
     const submitEdit = useSubmitEdit();
     const { getMemberName } = useShiftFormat();
     const isRequest = !shiftAddEdit.isAllowed(useMembership());
+    const addTitle = initialTimes.clockOut ? timesheetsText.shift.add : timesheetsText.shift.addClockIn;
 
     async function saveShift(times: ShiftTimes, reason: string): Promise<void> {
         if (isRequest) await submitEdit(shiftCorrectionRequestEdit, { id: createId(), ...times, reason });
@@ -28,7 +29,7 @@ export function ShiftAddSheet({ memberId, initialTimes, onSaved, onClose }: Shif
 
     return (
         <ShiftTimesSheet
-            title={isRequest ? timesheetsText.shift.requestMissed : timesheetsText.shift.add}
+            title={isRequest ? timesheetsText.shift.requestMissed : addTitle}
             subtitle={getMemberName(memberId)}
             initialTimes={initialTimes}
             canStayOpen={!isRequest}

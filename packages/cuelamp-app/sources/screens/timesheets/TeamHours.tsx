@@ -1,5 +1,5 @@
-import { formatDuration, isShiftFlagged, ROLE_LABELS, type Timesheet, type TimesheetDay } from '@cuelamp/core';
-import { AppText } from '@/components/AppText';
+import { formatDuration, isShiftFlagged, ROLE_LABELS, type Timesheet } from '@cuelamp/core';
+import { useState } from 'react';
 import { Initials } from '@/components/Initials';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
@@ -8,6 +8,8 @@ import { openScreen } from '@/navigation/navigate';
 import { joinDetails } from '@/text/joinDetails';
 import { timesheetsText } from '@/text/timesheets';
 import { CorrectionsSection } from './CorrectionsSection';
+import { HoursCell } from './HoursCell';
+import { ShiftSheet } from './ShiftSheet';
 import { usePendingCorrections, useTeamTimesheets, type MemberWeek } from './useTimesheets';
 import { useIsGridLayout, WeekGrid } from './WeekGrid';
 import { WeekReadState } from './WeekReadState';
@@ -18,34 +20,6 @@ const text = timesheetsText.hours;
 function formatWorkedSummary({ workedMs, plannedMs }: Timesheet): string {
     const worked = formatDuration(workedMs);
     return plannedMs > 0 ? `${worked} ${text.ofPlanned(formatDuration(plannedMs))}` : worked;
-}
-
-function HoursCell({ day, now }: { day: TimesheetDay; now: string }) {
-    const openShift = day.shifts.find(({ clockOut }) => clockOut === null);
-    const planned = formatDuration(day.plannedMs);
-    return (
-        <>
-            {day.shifts.length > 0 && (
-                <AppText variant="mono" align="center">
-                    {formatDuration(day.workedMs)}
-                </AppText>
-            )}
-            {day.plannedMs > 0 && (
-                <AppText variant="caption" color="secondary" align="center">
-                    {day.shifts.length > 0 ? text.ofPlanned(planned) : text.plannedDuration(planned)}
-                </AppText>
-            )}
-            {openShift && (
-                <AppText
-                    variant="captionStrong"
-                    color={isShiftFlagged(openShift, now) ? 'amber' : 'red'}
-                    align="center"
-                >
-                    {text.onShift}
-                </AppText>
-            )}
-        </>
-    );
 }
 
 function MemberRow({ member, timesheet, now }: MemberWeek & { now: string }) {
@@ -68,6 +42,7 @@ export function TeamHours({ startDate }: { startDate: string }) {
     const isGrid = useIsGridLayout();
     const { timesheet, memberWeeks, reads, isComplete } = useTeamTimesheets(startDate);
     const pendingCorrections = usePendingCorrections();
+    const [selectedShiftId, setSelectedShiftId] = useState<string>();
     return (
         <>
             <CorrectionsSection
@@ -82,7 +57,9 @@ export function TeamHours({ startDate }: { startDate: string }) {
                         memberWeeks={memberWeeks}
                         totalField="workedMs"
                         formatSummary={formatWorkedSummary}
-                        renderCell={(day) => <HoursCell day={day} now={now} />}
+                        renderCell={(day, member) => (
+                            <HoursCell day={day} member={member} now={now} onOpenShift={setSelectedShiftId} />
+                        )}
                     />
                 ) : (
                     <Section title={text.people} accessory={text.worked}>
@@ -93,6 +70,9 @@ export function TeamHours({ startDate }: { startDate: string }) {
                 )}
                 {timesheet.workedMs + timesheet.plannedMs > 0 && <WeekSummary timesheet={timesheet} />}
             </WeekReadState>
+            {selectedShiftId ? (
+                <ShiftSheet shiftId={selectedShiftId} onClose={() => setSelectedShiftId(undefined)} />
+            ) : null}
         </>
     );
 }

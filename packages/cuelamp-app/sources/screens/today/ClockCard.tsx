@@ -1,11 +1,14 @@
-import { formatDuration } from '@cuelamp/core';
+import { formatDuration, isShiftFlagged } from '@cuelamp/core';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Callout } from '@/components/Callout';
 import { Dot } from '@/components/Dot';
 import { Icon } from '@/components/Icon';
 import { Section } from '@/components/Section';
 import { Inline } from '@/components/Stack';
 import { Tappable } from '@/components/Tappable';
+import { useNow } from '@/hooks/useNow';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { openScreen } from '@/navigation/navigate';
 import { useMembership } from '@/sync/WorkspaceProvider';
@@ -14,9 +17,11 @@ import { useTimesheet, useWeekStartDate } from '../timesheets/useTimesheets';
 import { ClockButton } from './ClockButton';
 import { NextShift } from './NextShift';
 import { ShiftTimer } from './ShiftTimer';
+import type { TodaySectionProps } from './TodaySheet';
 import { useOpenShifts } from './useOpenShifts';
 
-export function ClockCard({ title }: { title?: string }) {
+export function ClockCard({ title, onOpenSheet }: TodaySectionProps & { title?: string }) {
+    const now = useNow();
     const { ownShift } = useOpenShifts();
     const { timesheet } = useTimesheet(useWeekStartDate(), useMembership().memberId);
     const { formatDayAndTime } = useTimeFormat();
@@ -45,6 +50,20 @@ export function ClockCard({ title }: { title?: string }) {
             </Inline>
             {ownShift ? <ShiftTimer clockIn={ownShift.clockIn} /> : <NextShift />}
             <ClockButton openShift={ownShift} />
+            {ownShift && isShiftFlagged(ownShift, now) && (
+                <Callout
+                    tone="amber"
+                    message={todayText.forgotClockOut}
+                    action={
+                        <Button
+                            size="small"
+                            variant="secondary"
+                            label={todayText.correctShift}
+                            onPress={() => onOpenSheet({ kind: 'shift', shiftId: ownShift.id })}
+                        />
+                    }
+                />
+            )}
         </Section>
     );
 }

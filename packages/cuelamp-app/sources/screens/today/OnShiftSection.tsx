@@ -4,15 +4,11 @@ import {
     getDurationMs,
     getLater,
     getSessionStatus,
-    getWorkedMs,
     isOwnerOrManager,
-    isShiftFlagged,
     memberList,
     MINUTE_MS,
-    ROLE_LABELS,
     roomList,
 } from '@cuelamp/core';
-import { Initials } from '@/components/Initials';
 import { ReadState } from '@/components/ReadState';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
@@ -24,6 +20,7 @@ import { useConnectionState } from '@/sync/useSyncState';
 import { useMembership } from '@/sync/WorkspaceProvider';
 import { joinDetails } from '@/text/joinDetails';
 import { todayText } from '@/text/today';
+import { OnShiftRow } from './OnShiftRow';
 import type { TodaySectionProps } from './TodaySheet';
 import { useOpenShifts } from './useOpenShifts';
 import { useTodaySessions } from './useTodaySessions';
@@ -75,20 +72,13 @@ export function OnShiftSection({ onOpenSheet }: TodaySectionProps) {
                         .map(({ roomId }) => rooms.get(roomId)?.name);
                     const canOpen = isOwnerOrManager(membership) || member.id === membership.memberId;
                     return (
-                        <Row
+                        <OnShiftRow
                             key={shift.id}
-                            leading={<Initials id={member.id} name={member.displayName} />}
-                            title={member.displayName}
-                            subtitle={joinDetails(
-                                ROLE_LABELS[member.role],
-                                todayText.sinceInline(formatDayAndTime(shift.clockIn)),
-                                ...roomNames,
-                            )}
-                            figure={formatDuration(getWorkedMs(shift, now))}
-                            figureColor={isShiftFlagged(shift, now) ? 'amber' : 'text'}
+                            shift={shift}
+                            member={member}
+                            roomNames={joinDetails(...roomNames)}
                             isPending={openShifts.isPending(shift.id)}
                             onPress={canOpen ? () => onOpenSheet({ kind: 'shift', shiftId: shift.id }) : undefined}
-                            hasChevron={false}
                         />
                     );
                 })}

@@ -27,7 +27,7 @@ type LayoutProps = TodaySectionProps & { isManager: boolean };
 function CompactLayout({ isManager, ...sectionProps }: LayoutProps) {
     return (
         <>
-            <ClockCard />
+            <ClockCard {...sectionProps} />
             <RefusedClockInsSection />
             {isManager && <FirstStepsSection />}
             {isManager && <AttentionSection {...sectionProps} />}
@@ -44,7 +44,7 @@ function WideLayout({ isManager, ...sectionProps }: LayoutProps) {
         <>
             <View style={styles.columns}>
                 <Stack gap="lg" style={styles.column}>
-                    <ClockCard title={todayText.yourShift} />
+                    <ClockCard title={todayText.yourShift} {...sectionProps} />
                     <RefusedClockInsSection />
                     <UpNextSection {...sectionProps} />
                     {isManager && <DueLaterSection {...sectionProps} />}

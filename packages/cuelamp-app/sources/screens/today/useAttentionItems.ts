@@ -1,7 +1,7 @@
 import {
     formatDuration,
     getDurationMs,
-    getWorkedMs,
+    getShiftDurationMs,
     isArrivalOverdue,
     isSessionActive,
     isShiftFlagged,
@@ -45,7 +45,7 @@ function useStaffItems({ onOpenSheet }: TodaySectionProps): AttentionItem[] {
         ...flaggedShifts.map((shift): AttentionItem => ({
             key: `flagged/${shift.id}`,
             icon: 'alert-circle',
-            title: text.longShift(getMemberName(shift.memberId), formatDuration(getWorkedMs(shift, now))),
+            title: text.longShift(getMemberName(shift.memberId), formatDuration(getShiftDurationMs(shift, now))),
             subtitle: text.clockedIn(formatDayAndTime(shift.clockIn)),
             actionLabel: text.review,
             onPress: () => onOpenSheet({ kind: 'shift', shiftId: shift.id }),
