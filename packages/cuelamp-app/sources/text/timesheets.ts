@@ -68,6 +68,7 @@ export const timesheetsText = {
 
     history: {
         title: 'History',
+        unavailable: 'The history isn’t available',
         clockedIn: 'Clocked in',
         clockedOut: 'Clocked out',
         otherChange: 'The shift was changed',

@@ -5,7 +5,7 @@ export const todayText = {
     clockOut: 'Clock out',
     onShift: 'On shift',
     offShift: 'Off shift',
-    ready: 'Ready when you are',
+    ready: 'Ready to roll',
     since: (time: string) => `Since ${time}`,
     sinceInline: (time: string) => `since ${time}`,
     weekTotal: (duration: string) => `This week ${duration}`,

@@ -1,6 +1,6 @@
+import { doIntervalsOverlap } from '../schedule/slot';
 import { addMinutes } from '../time/instants';
 import type { ExpectedShift } from './expectedShift';
-import { doPeriodsOverlap } from './plannedShift';
 import { isShiftEmpty, type Shift } from './shift';
 
 const ARRIVAL_GRACE_MINUTES = 10;
@@ -9,7 +9,7 @@ type WorkedShift = Pick<Shift, 'memberId' | 'clockIn' | 'clockOut'>;
 
 function coversExpectedShift(shift: WorkedShift, expected: ExpectedShift, now: string): boolean {
     if (shift.memberId !== expected.memberId || isShiftEmpty(shift)) return false;
-    return doPeriodsOverlap({ start: shift.clockIn, end: shift.clockOut ?? now }, expected);
+    return doIntervalsOverlap({ start: shift.clockIn, end: shift.clockOut ?? now }, expected);
 }
 
 /** Returns the first expected shift that has not ended and that none of `shifts` overlaps. */

@@ -32,8 +32,3 @@ export const plannedShiftList = defineList({
         orderBy: { field: 'start', direction: 'asc' },
     }),
 });
-
-/** Periods that only touch do not overlap. */
-export function doPeriodsOverlap(left: { start: string; end: string }, right: { start: string; end: string }): boolean {
-    return left.start < right.end && right.start < left.end;
-}

@@ -5,9 +5,10 @@ import { formatCount } from '../plural';
 import { createRecord } from '../records/changes';
 import { getRecord } from '../records/reads';
 import { Refusal } from '../refusal';
+import { doIntervalsOverlap } from '../schedule/slot';
 import { memberType } from '../team/member';
 import { isOwnerOrManager } from '../team/permissions';
-import { doPeriodsOverlap, plannedShiftType } from './plannedShift';
+import { plannedShiftType } from './plannedShift';
 import { validatePlannedShift } from './plannedShiftValidate';
 import { describeShiftPeriod } from './shiftDescribe';
 
@@ -27,7 +28,7 @@ export const plannedShiftCreateEdit = defineEdit({
     *decide({ memberId, shifts }, { timezone }) {
         for (const shift of shifts) {
             yield* validatePlannedShift({ ...shift, memberId }, timezone);
-            if (shifts.some((other) => other !== shift && doPeriodsOverlap(shift, other))) {
+            if (shifts.some((other) => other !== shift && doIntervalsOverlap(shift, other))) {
                 throw new Refusal('planned_shift_overlap', 'These shifts overlap each other.');
             }
         }

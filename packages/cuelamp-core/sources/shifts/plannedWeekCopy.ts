@@ -7,13 +7,14 @@ import { createRecord } from '../records/changes';
 import { findRecords } from '../records/reads';
 import type { RecordFields } from '../records/recordType';
 import { Refusal } from '../refusal';
+import { doIntervalsOverlap } from '../schedule/slot';
 import { memberType } from '../team/member';
 import { isOwnerOrManager } from '../team/permissions';
 import { addDays } from '../time/dates';
 import { formatDate } from '../time/formatting';
 import { addMilliseconds, DAY_MS } from '../time/instants';
 import { findLocalInstant, getDayRange, toLocalDate, toLocalTime } from '../time/zones';
-import { buildPlannedShiftOverlapFilter, doPeriodsOverlap, plannedShiftType, type PlannedShift } from './plannedShift';
+import { buildPlannedShiftOverlapFilter, plannedShiftType, type PlannedShift } from './plannedShift';
 
 /** Keeps the wall-clock time. A time that a clock change skips moves forward with the clocks. */
 function addLocalWeek(instant: string, timezone: string): string {
@@ -51,7 +52,7 @@ export const plannedWeekCopyEdit = defineEdit({
                 end: addLocalWeek(end, timezone),
             };
             const overlapsCopy = (other: RecordFields<PlannedShift>) =>
-                other.memberId === memberId && doPeriodsOverlap(other, copy);
+                other.memberId === memberId && doIntervalsOverlap(other, copy);
             if (copy.start < copy.end && !existingShifts.some(overlapsCopy) && !copies.some(overlapsCopy)) {
                 copies.push(copy);
             }

@@ -8,10 +8,13 @@ import {
 } from '@cuelamp/core';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { Callout } from '@/components/Callout';
 import { ReadState } from '@/components/ReadState';
 import { Section } from '@/components/Section';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { useEndpoint } from '@/sync/useEndpoint';
+import { commonText } from '@/text/common';
+import { describeError } from '@/text/errors';
 import { joinDetails } from '@/text/joinDetails';
 import { timesheetsText } from '@/text/timesheets';
 import { useShiftFormat } from './useShiftFormat';
@@ -49,7 +52,16 @@ function HistoryLine({
 export function ShiftHistory({ shiftId, isQueued }: { shiftId: string; isQueued: boolean }) {
     const history = useEndpoint(shiftHistoryEndpoint, { id: shiftId }, { isEnabled: !isQueued });
     const entries = history.data?.items ?? [];
-    if (entries.length === 0 && !history.isLoading && !history.error) return null;
+    if (history.error) {
+        return (
+            <Callout
+                tone="secondary"
+                title={text.unavailable}
+                message={describeError(history.error, commonText.notCached)}
+            />
+        );
+    }
+    if (entries.length === 0 && !history.isLoading) return null;
     return (
         <Section title={text.title} isPadded>
             <ReadState reads={[history]}>

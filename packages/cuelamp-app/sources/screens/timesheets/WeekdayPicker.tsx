@@ -50,7 +50,7 @@ export function WeekdayPicker({ label, dates, selectedDates, allowsMultiple, onC
 
 const styles = StyleSheet.create((theme) => ({
     days: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -2 },
-    target: { flexGrow: 1, padding: 2 },
+    target: { width: '14.28%', padding: 2 },
     day: (isSelected: boolean) => ({
         alignItems: 'center',
         paddingVertical: 6,

@@ -1,5 +1,5 @@
 import {
-    doPeriodsOverlap,
+    doIntervalsOverlap,
     getEarlier,
     getLater,
     isShiftEmpty,
@@ -42,7 +42,7 @@ export function proposeCorrection(
     const shift = shifts.find(
         (candidate) =>
             !isShiftEmpty(candidate) &&
-            doPeriodsOverlap({ start: candidate.clockIn, end: candidate.clockOut ?? now }, refusedPeriod),
+            doIntervalsOverlap({ start: candidate.clockIn, end: candidate.clockOut ?? now }, refusedPeriod),
     );
     if (!shift) return { times: { clockIn: refusedPeriod.start, clockOut: refusedPeriod.end } };
 
