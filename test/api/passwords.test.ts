@@ -1,6 +1,7 @@
 import {
     accountEndpoint,
     addMinutes,
+    buildRequest,
     invitationAcceptEndpoint,
     passwordChangeEndpoint,
     passwordResetEndpoint,
@@ -79,6 +80,17 @@ describe('reset', () => {
 
             expect(statuses).toEqual({ 200: 5, 429: 1 });
         }
+    });
+
+    test('one address can request at most 100 resets', async ({ studio }) => {
+        const requestReset = () =>
+            studio.anonymous.sendRequest(buildRequest(passwordResetRequestEndpoint, { email: createUniqueEmail() }), {
+                'x-forwarded-for': '198.51.100.1',
+            });
+
+        const responses = await Promise.all(Array.from({ length: 101 }, requestReset));
+
+        expect(responses.filter(({ ok }) => !ok).map(({ status }) => status)).toEqual([429]);
     });
 });
 

@@ -21,10 +21,16 @@ export function registerPasswordEndpoints(router: Router, context: ServerContext
     const { database, live } = context;
     const runWithPassword = createPasswordCheck(context);
     // Every link of a window stays valid, so a stranger who uses up the limit cannot block a reset.
-    const resetThrottle = createThrottle(database, {
-        name: 'password-reset',
+    const resetEmailThrottle = createThrottle(database, {
+        name: 'password-reset-email',
         maxAttempts: 5,
         windowSeconds: PASSWORD_RESET_LIFETIME_MINUTES * 60,
+    });
+    // Keeps one client from filling the job queue with requests for different emails.
+    const resetAddressThrottle = createThrottle(database, {
+        name: 'password-reset-address',
+        maxAttempts: 100,
+        windowSeconds: 15 * 60,
     });
 
     router.addPublicEndpoint(signInEndpoint, ({ email, password, ...tokenRequest }, { request, reply }) => {
@@ -39,8 +45,9 @@ export function registerPasswordEndpoints(router: Router, context: ServerContext
         );
     });
 
-    router.addPublicEndpoint(passwordResetRequestEndpoint, async ({ email }) => {
-        await resetThrottle.countAttempt(email);
+    router.addPublicEndpoint(passwordResetRequestEndpoint, async ({ email }, { request }) => {
+        await resetAddressThrottle.countAttempt(request.ip);
+        await resetEmailThrottle.countAttempt(email);
         await enqueueJob(context, passwordResetSendJob, { email });
         return {};
     });
