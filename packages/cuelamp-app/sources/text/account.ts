@@ -3,7 +3,14 @@ import { DELETE_CONFIRMATION, formatCount } from '@cuelamp/core';
 export const accountText = {
     title: 'Account',
     renameHint: 'Shown to your team in all of your studios.',
-    studios: { one: 'Studio', several: 'Switch studio', join: 'Join another studio' },
+    studios: {
+        title: 'Studio',
+        join: 'Join another studio',
+        switch: 'Switch studio',
+        switchTitle: 'Switch before syncing?',
+        waitingEdits: (editCount: number, studioName: string) =>
+            `You have ${formatCount(editCount, 'edit')} waiting to sync. Nothing is sent until you switch back to ${studioName}.`,
+    },
     password: {
         section: 'Sign-in',
         change: 'Change password',

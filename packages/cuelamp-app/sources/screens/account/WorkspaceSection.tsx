@@ -3,18 +3,18 @@ import { ChoiceRow } from '@/components/ChoiceRow';
 import { Initials } from '@/components/Initials';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
-import { useAction } from '@/hooks/useAction';
 import { openScreen } from '@/navigation/navigate';
-import { useAuthState, useRuntime } from '@/runtime';
+import { useAuthState } from '@/runtime';
 import { useMembership } from '@/sync/WorkspaceProvider';
 import { accountText } from '@/text/account';
+import { useSwitchWorkspace } from './useSwitchWorkspace';
 
 export function WorkspaceSection() {
     const memberships = useAuthState((state) => state.memberships);
     const openWorkspaceId = useMembership().id;
-    const [selectWorkspace] = useAction(useRuntime().auth.selectWorkspace);
+    const switchWorkspace = useSwitchWorkspace();
     return (
-        <Section title={memberships.length > 1 ? accountText.studios.several : accountText.studios.one}>
+        <Section title={memberships.length > 1 ? accountText.studios.switch : accountText.studios.title}>
             {memberships.map(({ id, name, role }) => (
                 <ChoiceRow
                     key={id}
@@ -22,7 +22,7 @@ export function WorkspaceSection() {
                     subtitle={ROLE_LABELS[role]}
                     leading={<Initials id={id} name={name} />}
                     isSelected={id === openWorkspaceId}
-                    onPress={() => selectWorkspace(id)}
+                    onPress={() => switchWorkspace(id)}
                 />
             ))}
             <Row title={accountText.studios.join} titleColor="blue" onPress={() => openScreen('Join')} />

@@ -20,7 +20,9 @@ export function ProfileCard({ memberId, name, email, onRename }: ProfileCardProp
             <Inline gap="md">
                 <Initials id={memberId} name={name} size={60} />
                 <View style={styles.texts}>
-                    <AppText variant="title">{name}</AppText>
+                    <AppText variant="title" numberOfLines={3}>
+                        {name}
+                    </AppText>
                     {email ? (
                         <AppText variant="detail" color="secondary" selectable>
                             {email}
