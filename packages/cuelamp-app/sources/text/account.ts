@@ -2,7 +2,7 @@ import { DELETE_CONFIRMATION, formatCount } from '@cuelamp/core';
 
 export const accountText = {
     title: 'Account',
-    renameHint: 'Shown to your team in all of your studios.',
+    nameLabel: 'Your name in all of your studios',
     studios: {
         title: 'Studio',
         join: 'Join another studio',

@@ -62,9 +62,8 @@ export const teamText = {
     member: {
         title: 'Team member',
         notFound: { title: 'Not on this team', message: 'Go back to Team to see everyone in this studio.' },
-        name: 'Name',
         rename: 'Edit name',
-        renameHint: 'Shown to everyone in this studio.',
+        nameLabel: 'Name in this studio',
         ownerOnlyRole: 'Only an owner can change this role.',
         changeRoleMessage: 'They get that role’s permissions at once, in place of their current ones.',
         makeOwnerMessage: 'An owner can see everything, remove other owners and delete the studio.',

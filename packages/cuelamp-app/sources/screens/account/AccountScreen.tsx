@@ -1,16 +1,17 @@
-import { accountRenameEndpoint, memberType } from '@cuelamp/core';
+import { accountRenameEndpoint, memberType, nameSchema } from '@cuelamp/core';
 import { useState } from 'react';
+import { TextEntrySheet } from '@/components/overlays/TextEntrySheet';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { openScreen } from '@/navigation/navigate';
 import { useAuthState } from '@/runtime';
-import { NameSheet } from '@/screens/team/NameSheet';
 import { ProfileCard } from '@/screens/team/ProfileCard';
 import { useCallEndpoint } from '@/sync/useEndpoint';
 import { useRecord } from '@/sync/useRecords';
 import { useMembership } from '@/sync/WorkspaceProvider';
 import { accountText } from '@/text/account';
+import { teamText } from '@/text/team';
 import { PasswordRow } from './PasswordRow';
 import { SignOutRow } from './SignOutRow';
 import { WorkspaceSection } from './WorkspaceSection';
@@ -22,6 +23,11 @@ export function AccountScreen() {
     const callEndpoint = useCallEndpoint();
     const [isRenaming, setIsRenaming] = useState(false);
     const displayName = member?.displayName ?? user?.name ?? '';
+
+    async function renameAccount(name: string): Promise<void> {
+        await callEndpoint(accountRenameEndpoint, { name });
+    }
+
     return (
         <Screen title={accountText.title}>
             <ProfileCard
@@ -53,10 +59,12 @@ export function AccountScreen() {
                 />
             </Section>
             {isRenaming && (
-                <NameSheet
-                    name={displayName}
-                    hint={accountText.renameHint}
-                    onSave={(name) => callEndpoint(accountRenameEndpoint, { name })}
+                <TextEntrySheet
+                    title={teamText.member.rename}
+                    label={accountText.nameLabel}
+                    schema={nameSchema}
+                    initialText={displayName}
+                    onSubmit={renameAccount}
                     onClose={() => setIsRenaming(false)}
                 />
             )}

@@ -1,9 +1,17 @@
-import { canManageRole, memberContactEndpoint, memberList, memberUpdateEdit, type Member } from '@cuelamp/core';
+import {
+    canManageRole,
+    memberContactEndpoint,
+    memberList,
+    memberUpdateEdit,
+    nameSchema,
+    type Member,
+} from '@cuelamp/core';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { EmptyState } from '@/components/EmptyState';
 import { requestConfirmation } from '@/components/overlays/dialogs';
+import { TextEntrySheet } from '@/components/overlays/TextEntrySheet';
 import { ReadState } from '@/components/ReadState';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
@@ -16,7 +24,6 @@ import { useMembership } from '@/sync/WorkspaceProvider';
 import { teamText } from '@/text/team';
 import { MemberPermissionsSection } from './MemberPermissionsSection';
 import { MemberRoleSection } from './MemberRoleSection';
-import { NameSheet } from './NameSheet';
 import { ProfileCard } from './ProfileCard';
 
 const text = teamText.member;
@@ -70,10 +77,12 @@ function MemberDetails({ member }: { member: Member }) {
             {active && <MemberPermissionsSection member={member} />}
             {active && canManage && id !== membership.memberId && <DeactivationSection member={member} />}
             {isRenaming && (
-                <NameSheet
-                    name={displayName}
-                    hint={text.renameHint}
-                    onSave={(name) => submitEdit(memberUpdateEdit, { id, displayName: name })}
+                <TextEntrySheet
+                    title={text.rename}
+                    label={text.nameLabel}
+                    schema={nameSchema}
+                    initialText={displayName}
+                    onSubmit={(name) => submitEdit(memberUpdateEdit, { id, displayName: name })}
                     onClose={() => setIsRenaming(false)}
                 />
             )}
