@@ -1,4 +1,11 @@
-import { formatAmount, type ReportFormat, type ReportTotals, type ReportUnit } from '@cuelamp/core';
+import {
+    formatAmount,
+    formatReportPeriod,
+    type ReportFormat,
+    type ReportPeriod,
+    type ReportTotals,
+    type ReportUnit,
+} from '@cuelamp/core';
 
 export const reportsText = {
     menuTitle: 'Reports',
@@ -16,7 +23,7 @@ export const reportsText = {
     paymentsReceived: 'Payments received',
     salesTax: 'Sales tax collected',
     byCategory: 'Expenses by category',
-    comparedWith: (period: string) => `Compared with ${period}`,
+    comparedWith: (period: ReportPeriod) => `Compared with ${formatReportPeriod(period)}`,
     previousAmount: (cents: number) => `Was ${formatAmount(cents)}`,
     change: (cents: number) => (cents === 0 ? 'No change' : `${cents > 0 ? '+' : ''}${formatAmount(cents)}`),
     chart: 'Income and expenses',
@@ -30,7 +37,7 @@ export const reportsText = {
     export: {
         title: 'Export',
         formats: {
-            pdf: { title: 'Statement (PDF)', subtitle: 'Totals by category, beside the period before' },
+            pdf: { title: 'Statement (PDF)', subtitle: 'Income and expenses by category' },
             csv: { title: 'Spreadsheet (CSV)', subtitle: 'Every payment and expense, one per row' },
         } satisfies Record<ReportFormat, object>,
     },

@@ -1,7 +1,8 @@
-import { formatReportPeriod, type ProfitAndLoss } from '@cuelamp/core';
+import { getComparisonPeriod, profitAndLossEndpoint, type ProfitAndLoss } from '@cuelamp/core';
 import type { IconName } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
+import { useEndpoint } from '@/sync/useEndpoint';
 import { reportsText } from '@/text/reports';
 
 const TOTAL_NAMES = ['income', 'expenses', 'profit'] as const;
@@ -11,10 +12,11 @@ function getTrendIcon(change: number): IconName {
     return change > 0 ? 'trending-up-outline' : 'trending-down-outline';
 }
 
-export function ComparisonSection({ report, previousReport }: Record<'report' | 'previousReport', ProfitAndLoss>) {
-    if (report.days.length === 0 && previousReport.days.length === 0) return null;
+export function ComparisonSection({ report, today }: { report: ProfitAndLoss; today: string }) {
+    const previousReport = useEndpoint(profitAndLossEndpoint, getComparisonPeriod(report, today)).data;
+    if (!previousReport || report.days.length + previousReport.days.length === 0) return null;
     return (
-        <Section title={reportsText.comparedWith(formatReportPeriod(previousReport))}>
+        <Section title={reportsText.comparedWith(previousReport)}>
             {TOTAL_NAMES.map((name) => {
                 const change = report[name] - previousReport[name];
                 const isImprovement = name === 'expenses' ? change < 0 : change > 0;

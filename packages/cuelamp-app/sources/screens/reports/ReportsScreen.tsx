@@ -2,7 +2,6 @@ import {
     dateSchema,
     formatReportPeriod,
     getEarlier,
-    getPreviousReportPeriod,
     getReportPeriod,
     profitAndLossEndpoint,
     reportUnitSchema,
@@ -31,7 +30,6 @@ export function ReportsScreen(params: ScreenParams['Reports']) {
     const period = getReportPeriod(unit, date);
     const reportRead = useEndpoint(profitAndLossEndpoint, period);
     const report = reportRead.data;
-    const previousReport = useEndpoint(profitAndLossEndpoint, getPreviousReportPeriod(period)).data;
     const [isExportSheetOpen, setIsExportSheetOpen] = useState(false);
 
     return (
@@ -61,7 +59,7 @@ export function ReportsScreen(params: ScreenParams['Reports']) {
                         action={{ label: reportsText.empty.action, onPress: () => openScreen('Expenses') }}
                     />
                 )}
-                {report && previousReport && <ComparisonSection report={report} previousReport={previousReport} />}
+                {report && <ComparisonSection report={report} today={today} />}
             </ReadState>
             {isExportSheetOpen && <ReportExportSheet period={period} onClose={() => setIsExportSheetOpen(false)} />}
         </Screen>

@@ -43,7 +43,14 @@ export function getPreviousReportPeriod(period: ReportPeriod): ReportPeriod {
     return { from: addDays(to, -countDaysBetween(period.from, period.to)), to };
 }
 
-/** "January 2027", "Q4 2026", "2026" or "Jan 5, 2027 – Feb 2, 2027". */
+/** Like `getPreviousReportPeriod`, but while `period` is in progress it has only as many days as have elapsed. */
+export function getComparisonPeriod(period: ReportPeriod, today: string): ReportPeriod {
+    const { from, to } = getPreviousReportPeriod(period);
+    if (today >= period.to) return { from, to };
+    return { from, to: getEarlier(addDays(from, countDaysBetween(period.from, today)), to) };
+}
+
+/** "January 2027", "Q4 2026", "2026" or "Jan 5 – Feb 2, 2027". */
 export function formatReportPeriod(period: ReportPeriod): string {
     const year = period.from.slice(0, 4);
     switch (findReportUnit(period)) {
@@ -53,8 +60,10 @@ export function formatReportPeriod(period: ReportPeriod): string {
             return `Q${getMonthIndex(period.from) / MONTHS_PER_UNIT.quarter + 1} ${year}`;
         case 'year':
             return year;
-        default:
-            return `${formatDate(period.from, 'withYear')} – ${formatDate(period.to, 'withYear')}`;
+        default: {
+            const start = formatDate(period.from, period.to.startsWith(year) ? 'monthDay' : 'withYear');
+            return `${start} – ${formatDate(period.to, 'withYear')}`;
+        }
     }
 }
 
