@@ -12,10 +12,11 @@ import {
 } from '@cuelamp/core';
 import type { ServerContext } from '../../../context';
 import { runTransaction } from '../../../edits/transaction';
+import { enqueueJob } from '../../../jobs/job';
 import { encryptText } from '../../../security/encryption';
 import { BankError } from '../../../services/bank/bankError';
 import { findConnectionState, updateConnectionState } from './connectionState';
-import { enqueueBankImport } from './importJobs';
+import { bankImportJob } from './importJobs';
 import { getInitialCompleteThrough } from './importRanges';
 
 async function claimAccessUrl({ services, logger }: ServerContext, setupToken: string): Promise<string> {
@@ -64,7 +65,7 @@ export async function connectBank(
             encryptedAccessUrl: encryptText(accessUrl, context.settings.SECRET_KEY),
             completeThrough: getInitialCompleteThrough(previousState?.completeThrough, context.services.clock.getNow()),
         });
-        await enqueueBankImport(transaction, workspaceId);
+        await enqueueJob(transaction, bankImportJob, { workspaceId });
         return workspace.read(getRecord(bankConnectionType, BANK_CONNECTION_ID));
     });
 }

@@ -1,5 +1,4 @@
 import { addMilliseconds, needsReconnecting, SECOND_MS } from '@cuelamp/core';
-import type { ServerContext } from '../../../context';
 import { defineJob, enqueueJob } from '../../../jobs/job';
 import { importBankData } from './bankImport';
 
@@ -13,15 +12,6 @@ export const bankImportJob = defineJob<{ workspaceId: string }>({
     run: ({ workspaceId }, context) => importBankData(context, workspaceId),
 });
 
-export function enqueueBankImport(
-    context: Pick<ServerContext, 'database' | 'settings'>,
-    workspaceId: string,
-    runAt?: string,
-): Promise<void> {
-    const deduplicationKey = `${bankImportJob.name}:${workspaceId}`;
-    return enqueueJob(context, bankImportJob, { workspaceId }, { deduplicationKey, runAt });
-}
-
 export const bankImportScheduleJob = defineJob({
     name: 'bank_import_schedule',
     maxAttempts: 3,
@@ -34,7 +24,11 @@ export const bankImportScheduleJob = defineJob({
             .execute();
         const activeConnections = connections.filter((connection) => !needsReconnecting(connection));
         for (const [index, { workspaceId }] of activeConnections.entries()) {
-            await enqueueBankImport(context, workspaceId, addMilliseconds(now, index * STAGGER_INTERVAL_MS));
+            const options = {
+                runAt: addMilliseconds(now, index * STAGGER_INTERVAL_MS),
+                deduplicationKey: `scheduled_bank_import:${workspaceId}`,
+            };
+            await enqueueJob(context, bankImportJob, { workspaceId }, options);
         }
     },
 });

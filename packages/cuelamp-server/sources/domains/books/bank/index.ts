@@ -6,17 +6,18 @@ import {
     unreconciledCountEndpoint,
 } from '@cuelamp/core';
 import { defineEditEffect } from '../../../edits/editEffect';
+import { enqueueJob } from '../../../jobs/job';
 import type { Domain } from '../../domain';
 import { registerReportRoutes } from '../reports';
 import { connectBank } from './bankConnect';
 import { updateConnectionState } from './connectionState';
-import { bankImportJob, bankImportScheduleJob, enqueueBankImport } from './importJobs';
+import { bankImportJob, bankImportScheduleJob } from './importJobs';
 
 export const bankDomain: Domain = {
     jobs: [bankImportJob, bankImportScheduleJob],
     editEffects: [
         defineEditEffect(bankImportRequestEdit, ({ transaction, editContext }) =>
-            enqueueBankImport(transaction, editContext.workspaceId),
+            enqueueJob(transaction, bankImportJob, { workspaceId: editContext.workspaceId }),
         ),
         defineEditEffect(bankDisconnectEdit, ({ transaction, editContext }) =>
             updateConnectionState(transaction.database, editContext.workspaceId, { encryptedAccessUrl: null }),
