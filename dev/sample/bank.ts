@@ -46,7 +46,7 @@ function buildAccounts(today: string, expenses: Expense[], payments: Payment[]):
     const buildDebit = ({ date, vendor, amount }: Expense) =>
         buildSimpleFinTransaction(getEarlier(addDays(date, 1), today), vendor.toUpperCase(), -amount);
     const buildDeposit = ({ date, clientName, amount }: Payment) =>
-        buildSimpleFinTransaction(date, `DEPOSIT ${clientName.toUpperCase()}`, amount);
+        buildSimpleFinTransaction(date, clientName.toUpperCase(), amount);
 
     const checkingTransactions = [
         ...expenses.filter(isPaidFromChecking).map(buildDebit),
