@@ -1,6 +1,6 @@
 export const privacyText = {
     title: 'Privacy',
-    summary: 'Your data stays with your studio',
+    summary: 'Your studio holds your data',
     intro: 'Cuelamp talks to your studio’s own server. It has no ads or analytics, and it never uses your location or microphone.',
     manageAccount: 'Manage your account',
     sections: [
