@@ -23,11 +23,10 @@ async function openSettingsBeforeShift({ server, studio, openApp }) {
     });
     await page.goto('/settings');
     await expect(getVisibleText(page, /^\d\d:30$/)).toBeVisible();
+    // Offline, no response corrects the app's clock back to the server's.
+    await page.context().setOffline(true);
 
-    async function advanceMinutes(minutes) {
-        server.clock.setNow(addMinutes(server.clock.getNow(), minutes));
-        await page.clock.fastForward(minutes * 60_000);
-    }
+    const advanceMinutes = (minutes) => page.clock.fastForward(minutes * 60_000);
     return { page, advanceMinutes, listNotifications: () => page.evaluate(() => window.notificationTitles) };
 }
 
