@@ -24,7 +24,7 @@ export const bookingText = {
         submit: 'Add weeks',
     },
     confirmed: 'Confirm now',
-    confirmedHint: 'Otherwise the room is held as tentative',
+    confirmedHint: 'Otherwise it’s tentative',
     submit: (sessionCount: number) => (sessionCount === 1 ? 'Book session' : `Book ${sessionCount} sessions`),
     booked: (clientName: string, sessionCount: number) =>
         `${formatCount(sessionCount, 'session')} booked for ${clientName}`,

@@ -46,7 +46,7 @@ export const prepText = {
         itemCount: (itemCount: number) => formatCount(itemCount, 'item'),
         footer: 'Every session gets a copy. Lists that someone has already started stay as they are.',
         setUp: 'Set up the templates',
-        setUpHint: 'Give every session an arrival and a close-out list',
+        setUpHint: 'Give every session its checklists',
         askManager: 'An owner or manager can set up a template for every session.',
         emptyTitles: { arrival: 'No arrival template yet', closeout: 'No close-out template yet' },
         emptyMessage: 'Start from a list that suits most studios and make it yours, or write your own.',
@@ -60,7 +60,7 @@ export const prepText = {
                 'Set up mics, stands and cables',
                 'Line check every input',
                 'Check headphone mixes and talkback',
-                'Open the session and check the sample rate',
+                'Check the sample rate and clock',
                 'Water and coffee in the lounge',
             ],
             closeout: [

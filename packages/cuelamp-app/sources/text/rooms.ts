@@ -8,7 +8,7 @@ export const roomsText = {
     hourlyRateHint: 'Fills in the price of this room’s sessions on new invoices.',
     perHour: (amount: string) => `${amount} an hour`,
     noRate: 'No hourly rate',
-    orderFooter: 'Rooms appear in this order everywhere in the app.',
+    orderFooter: 'Rooms appear in this order everywhere. Choose one to rename it, set its rate or archive it.',
     archive: 'Archive room',
     archived: 'Archived',
     archivedFooter: 'An archived room keeps its past sessions and can’t be booked.',

@@ -18,6 +18,8 @@ export const scheduleText = {
     showDate: 'Show this day',
     filter: { label: 'Sessions shown', all: 'All', mine: 'My sessions' },
     bookedDuration: (duration: string) => `${duration} booked`,
+    partialWeek:
+        'This week isn’t fully saved on this device, so some sessions may be missing until you’re back online.',
     freeAllDay: 'Free all day',
     book: 'Book',
     bookRoom: (roomName: string, day: string) => `Book ${roomName}, ${day}`,

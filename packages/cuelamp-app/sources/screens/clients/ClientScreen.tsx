@@ -70,6 +70,7 @@ export function ClientScreen({ id }: { id: string }) {
             ]}
             renderRow={(session) => (
                 <SessionRow
+                    isTitledByDate
                     session={session}
                     now={now}
                     details={getRoomName(session)}

@@ -1,5 +1,6 @@
 import { addDays, canEditSchedule, countDaysBetween, dateSchema, formatDate, listDates, roomList } from '@cuelamp/core';
 import { useState } from 'react';
+import { Callout } from '@/components/Callout';
 import { IconButton } from '@/components/IconButton';
 import { ReadState } from '@/components/ReadState';
 import { Screen } from '@/components/Screen';
@@ -7,6 +8,7 @@ import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useToday } from '@/hooks/useNow';
 import { openScreen, setScreenParams } from '@/navigation/navigate';
 import { useRecords } from '@/sync/useRecords';
+import { useConnectionState } from '@/sync/useSyncState';
 import { useMembership } from '@/sync/WorkspaceProvider';
 import { bookingText } from '@/text/booking';
 import { navigationText } from '@/text/navigation';
@@ -40,6 +42,7 @@ export function ScheduleScreen(params: { date?: string; filter?: string }) {
 
     const rooms = useRecords(roomList, {});
     const weekSessions = useWeekSessions(firstDate);
+    const isWeekPartial = useConnectionState().status === 'offline' && !weekSessions.isComplete;
     const showsOwnOnly = params.filter === 'mine';
     const sessions = weekSessions.items.filter(({ engineerId }) => !showsOwnOnly || engineerId === membership.memberId);
 
@@ -86,6 +89,9 @@ export function ScheduleScreen(params: { date?: string; filter?: string }) {
                 onSelectToday={date === today ? undefined : () => selectDate(undefined)}
             />
             <ReadState reads={[rooms, weekSessions]}>
+                {isWeekPartial && (
+                    <Callout tone="amber" icon="cloud-offline-outline" message={scheduleText.partialWeek} />
+                )}
                 {rooms.items.every(({ archived }) => archived) && sessions.length === 0 ? (
                     <NoRoomsState />
                 ) : isWide ? (

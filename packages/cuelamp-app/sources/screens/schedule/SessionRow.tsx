@@ -12,18 +12,20 @@ interface SessionRowProps {
     details?: string;
     /** The date that the list is about. The row names the session's start date unless it is this one. */
     listDate?: string;
+    /** Titles the row by its date instead of its client, for a list about one client. */
+    isTitledByDate?: boolean;
     isPending?: boolean;
     onPress(): void;
 }
 
-export function SessionRow({ session, now, details, listDate, isPending, onPress }: SessionRowProps) {
+export function SessionRow({ session, now, details, listDate, isTitledByDate, isPending, onPress }: SessionRowProps) {
     const { formatDay, formatTimeRange } = useTimeFormat();
     const startDate = toLocalDate(session.start, useMembership().timezone);
     return (
         <Row
-            title={session.clientName}
+            title={isTitledByDate ? formatDay(startDate) : session.clientName}
             subtitle={joinDetails(
-                startDate !== listDate && formatDay(startDate),
+                !isTitledByDate && startDate !== listDate && formatDay(startDate),
                 formatTimeRange(session.start, session.end),
                 details,
             )}

@@ -118,7 +118,7 @@ export function WeekGrid({
     );
 }
 
-const ROOM_COLUMN_WIDTH = 104;
+const ROOM_COLUMN_WIDTH = 116;
 
 const styles = StyleSheet.create((theme) => ({
     header: { paddingLeft: ROOM_COLUMN_WIDTH, paddingVertical: theme.space.sm },
@@ -140,7 +140,8 @@ const styles = StyleSheet.create((theme) => ({
     bookButton: {
         flexGrow: 1,
         alignItems: 'center',
-        justifyContent: 'center',
+        justifyContent: 'flex-end',
+        paddingBottom: theme.space.md,
         borderRadius: 7,
         _web: { _hover: { backgroundColor: theme.colors.fill } },
     },

@@ -1,4 +1,11 @@
-import { canEditSchedule, isSessionActive, sessionCancelEdit, sessionConfirmEdit, type Session } from '@cuelamp/core';
+import {
+    canEditSchedule,
+    canReadInvoices,
+    isSessionActive,
+    sessionCancelEdit,
+    sessionConfirmEdit,
+    type Session,
+} from '@cuelamp/core';
 import { Platform } from 'react-native';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
@@ -10,6 +17,7 @@ import { openScreen } from '@/navigation/navigate';
 import { useSubmitEdit } from '@/sync/useSubmitEdit';
 import { useMembership } from '@/sync/WorkspaceProvider';
 import { sessionText } from '@/text/session';
+import { BookingBillingRow } from '../../money/BookingBillingRow';
 import { SessionPatchRow } from '../../patch/SessionPatchRow';
 import { SessionChecklistRows } from '../../prep/SessionChecklistRows';
 import { EngineerRow } from '../slots/EngineerRow';
@@ -26,7 +34,8 @@ interface SessionDetailsProps {
 }
 
 export function SessionDetails({ session, onOpenStep, onNavigate }: SessionDetailsProps) {
-    const hasEditPermission = canEditSchedule(useMembership());
+    const membership = useMembership();
+    const hasEditPermission = canEditSchedule(membership);
     const isEditable = hasEditPermission && isSessionActive(session);
     const submitEdit = useSubmitEdit();
 
@@ -85,15 +94,16 @@ export function SessionDetails({ session, onOpenStep, onNavigate }: SessionDetai
             {isEditable && session.status === 'tentative' && (
                 <Button label={sessionText.confirm} isBusy={isConfirming} onPress={confirmSession} />
             )}
-            {hasEditPermission && (
+            {(hasEditPermission || canReadInvoices(membership)) && (
                 <Section>
                     <Row
                         icon="musical-notes-outline"
                         iconColor="violet"
                         title={sessionText.client}
                         value={session.clientName}
-                        onPress={openClient}
+                        onPress={hasEditPermission ? openClient : undefined}
                     />
+                    <BookingBillingRow bookingId={session.bookingId} onNavigate={onNavigate} />
                     {isEditable && session.notes === '' && (
                         <Row icon="create-outline" iconColor="blue" title={sessionText.notes.add} onPress={editNotes} />
                     )}

@@ -13,7 +13,6 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { ReadState } from '@/components/ReadState';
 import { Section } from '@/components/Section';
 import { useRecords } from '@/sync/useRecords';
-import { joinDetails } from '@/text/joinDetails';
 import { scheduleText } from '@/text/schedule';
 import { sessionText } from '@/text/session';
 import { useSessionLabels } from '../useSessionLabels';
@@ -45,7 +44,7 @@ export function EngineerSheet({ subtitle, intervals, sessionId, engineerId, onSe
                 key={id}
                 leading={<Initials id={id} name={displayName} />}
                 title={displayName}
-                subtitle={conflict ? joinDetails(conflict.clientName, formatSlot(conflict)) : ROLE_LABELS[role]}
+                subtitle={conflict ? formatSlot(conflict) : ROLE_LABELS[role]}
                 trailing={conflict && <Badge label={sessionText.engineer.busyBadge} tone="amber" />}
                 isSelected={id === engineerId}
                 onPress={() => onSelect(id)}
