@@ -5,6 +5,11 @@ async function clickButtons(page, ...names) {
     for (const name of names) await page.getByRole('button', { name, exact: typeof name === 'string' }).click();
 }
 
+async function waitForCachedReads(page, expectedTexts) {
+    const readStoredData = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
+    for (const text of expectedTexts) await expect.poll(readStoredData).toContain(text);
+}
+
 async function tickAllItems(page) {
     await expect(getVisibleText(page, /^0 of \d+ done$/)).toBeVisible();
     for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
@@ -55,7 +60,7 @@ test('two phones start one checklist offline, and both ticks end up on both', as
     async function tickOffline(member, text) {
         const page = await openApp(member, '/more');
         await expect(page.getByText('Live', { exact: true })).toBeVisible();
-        await page.waitForLoadState('networkidle');
+        await waitForCachedReads(page, ['The Paper Kilns', text]);
         await page.context().setOffline(true);
         await page.getByRole('tab', { name: 'Prep' }).click();
         await clickButtons(page, /The Paper Kilns/);

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { HOUR_MS } from '../time/instants';
 import { resolveLocalTime, toLocalTime } from '../time/zones';
-import { buildTimeline, getDayInterval, listSessionsOnDate, sumOverlapMs } from './timeline';
+import { buildTimeline, getDayInterval, layOutTrack, listSessionsOnDate, sumOverlapMs } from './timeline';
 
 const TIMEZONE = 'America/New_York';
 const OTHER_DAY_INSTANT = '2027-01-01T12:00:00.000Z';
@@ -47,4 +47,12 @@ test('the hour that a clock change skips has no tick', () => {
     const { ticks } = buildTimeline('2027-03-14', [], getInstant('2027-03-14', '00:10'), TIMEZONE);
 
     expect(ticks.map((tick) => toLocalTime(tick, TIMEZONE))).toEqual(['06:00', '10:00', '14:00', '18:00', '22:00']);
+});
+
+test('a bar is clipped to the timeline', () => {
+    const timeline = { start: getInstant('2027-06-07', '08:00'), end: getInstant('2027-06-08', '00:00') };
+
+    const { bars } = layOutTrack(timeline, [{ ...overnightSession, status: 'confirmed' }], OTHER_DAY_INSTANT);
+
+    expect(bars).toMatchObject([{ leftPercent: 75, widthPercent: 25 }]);
 });

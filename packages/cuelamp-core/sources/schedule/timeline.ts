@@ -1,5 +1,6 @@
 import { getDurationMs, getEarlier, getLater } from '../time/instants';
 import { findLocalInstant, getDayRange } from '../time/zones';
+import { isSessionActive, type Session } from './session';
 import { doIntervalsOverlap, type Interval } from './slot';
 
 const DEFAULT_FIRST_HOUR = 9;
@@ -60,8 +61,18 @@ export function buildTimeline(date: string, sessions: Interval[], now: string, t
     return { start: firstMark.instant, end: lastMark.instant, ticks };
 }
 
-/** Returns the position of `instant` along `timeline`, clamped to 0–100. */
+/** Returns the position of `instant` along `timeline`, rounded to a tenth and clamped to 0–100. */
 export function getTimelinePercent(timeline: Interval, instant: string): number {
     const fraction = getDurationMs(timeline.start, instant) / getDurationMs(timeline.start, timeline.end);
-    return Math.max(0, Math.min(100, fraction * 100));
+    return Math.max(0, Math.min(100, Math.round(fraction * 1000) / 10));
+}
+
+/** Positions a room's non-cancelled sessions along `timeline`. `nowPercent` is null when `now` is outside it. */
+export function layOutTrack(timeline: Interval, sessions: Session[], now: string) {
+    const bars = sessions.filter(isSessionActive).map((session) => {
+        const leftPercent = getTimelinePercent(timeline, session.start);
+        return { session, leftPercent, widthPercent: getTimelinePercent(timeline, session.end) - leftPercent };
+    });
+    const includesNow = now >= timeline.start && now < timeline.end;
+    return { bars, nowPercent: includesNow ? getTimelinePercent(timeline, now) : null };
 }

@@ -5,9 +5,13 @@ import {
     isSessionActive,
     listSessionsOnDate,
     type Room,
-    type Session,
 } from '@cuelamp/core';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '@/components/Button';
+import { ContentColumn } from '@/components/ContentColumn';
 import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
@@ -15,17 +19,18 @@ import { useNow } from '@/hooks/useNow';
 import { openScreen, setScreenParams } from '@/navigation/navigate';
 import { useMembership } from '@/sync/WorkspaceProvider';
 import { scheduleText } from '@/text/schedule';
-import { formatBookedDuration, groupSessionsByRoom } from './roomSessions';
+import { formatBookedDuration, groupSessionsByRoom, type RoomSessions } from './roomSessions';
 import { SessionRow } from './SessionRow';
 import { CompactTimeline } from './timeline/CompactTimeline';
+import type { ScheduleWeek } from './useScheduleWeek';
 import { useSessionLabels } from './useSessionLabels';
 
 export interface ScheduleViewProps {
     date: string;
-    rooms: Room[];
-    /** The sessions of the week that contains `date`. */
-    sessions: Session[];
-    isPending(sessionId: string): boolean;
+    /** The week that contains `date`. */
+    week: ScheduleWeek;
+    /** Scrolls with the rooms, above them. */
+    header: ReactNode;
     onSelectSession(sessionId: string): void;
 }
 
@@ -50,50 +55,66 @@ function FreeRoomRow({ room, date }: { room: Room; date: string }) {
     );
 }
 
-/** One day's sessions, grouped by room. */
-export function DaySchedule({
-    date,
-    rooms,
-    sessions,
-    showsOwnOnly,
-    isPending,
-    onSelectSession,
-}: ScheduleViewProps & { showsOwnOnly: boolean }) {
+function NoOwnSessionsState() {
+    const clearFilter = () => setScreenParams<'Schedule'>({ filter: undefined });
+    return (
+        <EmptyState
+            icon="headset-outline"
+            {...scheduleText.noOwnSessions}
+            action={{ label: scheduleText.showAllSessions, onPress: clearFilter }}
+        />
+    );
+}
+
+/** One day's sessions, grouped by room. Only the visible rooms are rendered. */
+export function DaySchedule({ date, week, header, onSelectSession }: ScheduleViewProps) {
     const { timezone } = useMembership();
     const now = useNow();
     const { getEngineerName } = useSessionLabels();
-    const daySessions = listSessionsOnDate(sessions, date, timezone);
+    const daySessions = listSessionsOnDate(week.sessions, date, timezone);
     const timeline = buildTimeline(date, daySessions.filter(isSessionActive), now, timezone);
-    const groups = groupSessionsByRoom(rooms, daySessions).filter(
-        (group) => !showsOwnOnly || group.sessions.length > 0,
+    const groups = groupSessionsByRoom(week.rooms, daySessions).filter(
+        ({ sessions }) => !week.showsOwnOnly || sessions.length > 0,
     );
 
-    if (showsOwnOnly && groups.length === 0) {
-        const clearFilter = () => setScreenParams<'Schedule'>({ filter: undefined });
-        return (
-            <EmptyState
-                icon="headset-outline"
-                {...scheduleText.noOwnSessions}
-                action={{ label: scheduleText.showAllSessions, onPress: clearFilter }}
-            />
-        );
-    }
-    return groups.map(({ room, sessions: roomSessions }) => (
-        <Section key={room.id} title={room.name} accessory={formatBookedDuration(roomSessions, timeline)}>
-            <CompactTimeline timeline={timeline} sessions={roomSessions} now={now} />
-            {roomSessions.length === 0 && <FreeRoomRow room={room} date={date} />}
-            {roomSessions.map((session, index) => (
-                <SessionRow
-                    // Rows hold no state. Index keys let a change of day update them instead of remounting.
-                    key={index}
-                    session={session}
-                    now={now}
-                    listDate={date}
-                    details={getEngineerName(session)}
-                    isPending={isPending(session.id)}
-                    onPress={() => onSelectSession(session.id)}
-                />
-            ))}
-        </Section>
-    ));
+    const renderRoom = ({ item: { room, sessions } }: { item: RoomSessions }) => (
+        <ContentColumn style={styles.block}>
+            <Section title={room.name} accessory={formatBookedDuration(sessions, timeline)}>
+                <CompactTimeline timeline={timeline} sessions={sessions} now={now} />
+                {sessions.length === 0 && <FreeRoomRow room={room} date={date} />}
+                {sessions.map((session, index) => (
+                    <SessionRow
+                        // Rows hold no state, and index keys let FlashList recycle them.
+                        key={index}
+                        session={session}
+                        now={now}
+                        listDate={date}
+                        details={getEngineerName(session)}
+                        isPending={week.isPending(session.id)}
+                        onPress={() => onSelectSession(session.id)}
+                    />
+                ))}
+            </Section>
+        </ContentColumn>
+    );
+    return (
+        <FlashList
+            data={groups}
+            renderItem={renderRoom}
+            keyExtractor={({ room }) => room.id}
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListHeaderComponent={
+                <ContentColumn style={styles.block}>
+                    {header}
+                    {week.showsOwnOnly && week.rooms.length > 0 && groups.length === 0 && <NoOwnSessionsState />}
+                </ContentColumn>
+            }
+            ListFooterComponent={<View style={styles.footer} />}
+        />
+    );
 }
+
+const styles = StyleSheet.create((theme) => ({
+    block: { gap: theme.space.lg, paddingTop: theme.space.lg },
+    footer: { height: theme.space.xxl },
+}));

@@ -1,4 +1,4 @@
-import { formatDate, isSessionActive, listSessionsOnDate, type Session } from '@cuelamp/core';
+import { formatDate, isSessionActive, listDates, listSessionsOnDate } from '@cuelamp/core';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
@@ -7,6 +7,8 @@ import { Tappable } from '@/components/Tappable';
 import { useToday } from '@/hooks/useNow';
 import { useMembership } from '@/sync/WorkspaceProvider';
 import { scheduleText } from '@/text/schedule';
+import type { ScheduleWeek } from './useScheduleWeek';
+import { DAYS_PER_WEEK } from './useWeekSessions';
 
 const MAX_DOT_COUNT = 3;
 const DOT_SIZE = 4;
@@ -14,19 +16,18 @@ const DOT_SIZE = 4;
 const MAX_FONT_SCALE = 1.4;
 
 interface DayStripProps {
-    dates: string[];
+    week: ScheduleWeek;
     selectedDate: string;
-    sessions: Session[];
     onSelect(date: string): void;
 }
 
-export function DayStrip({ dates, selectedDate, sessions, onSelect }: DayStripProps) {
+export function DayStrip({ week, selectedDate, onSelect }: DayStripProps) {
     const { timezone } = useMembership();
     const today = useToday();
-    const activeSessions = sessions.filter(isSessionActive);
+    const activeSessions = week.sessions.filter(isSessionActive);
     return (
         <View role="radiogroup" aria-label={scheduleText.days} style={styles.strip}>
-            {dates.map((date) => {
+            {listDates(week.firstDate, DAYS_PER_WEEK).map((date) => {
                 const isSelected = date === selectedDate;
                 const sessionCount = listSessionsOnDate(activeSessions, date, timezone).length;
                 const idleNumberColor = date === today ? 'blue' : 'text';

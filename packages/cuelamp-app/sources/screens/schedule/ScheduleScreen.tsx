@@ -1,34 +1,32 @@
-import { addDays, canEditSchedule, countDaysBetween, dateSchema, formatDate, listDates, roomList } from '@cuelamp/core';
+import { addDays, canEditSchedule, countDaysBetween, dateSchema, formatDate } from '@cuelamp/core';
 import { useState } from 'react';
-import { Callout } from '@/components/Callout';
 import { IconButton } from '@/components/IconButton';
-import { ReadState } from '@/components/ReadState';
-import { Screen } from '@/components/Screen';
+import { ScreenFrame } from '@/components/Screen';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useToday } from '@/hooks/useNow';
 import { openScreen, setScreenParams } from '@/navigation/navigate';
-import { useRecords } from '@/sync/useRecords';
-import { useConnectionState } from '@/sync/useSyncState';
 import { useMembership } from '@/sync/WorkspaceProvider';
 import { bookingText } from '@/text/booking';
 import { navigationText } from '@/text/navigation';
 import { scheduleText } from '@/text/schedule';
-import { NoRoomsState } from '../rooms/NoRoomsState';
 import { DaySchedule } from './DaySchedule';
 import { DayStrip } from './DayStrip';
 import { GoToDateSheet } from './GoToDateSheet';
 import { ScheduleControls } from './ScheduleControls';
+import { ScheduleStatus } from './ScheduleStatus';
 import { SessionSheet } from './SessionSheet';
-import { DAYS_PER_WEEK, useWeekSessions } from './useWeekSessions';
-import { WeekGrid } from './WeekGrid';
+import { useScheduleWeek } from './useScheduleWeek';
+import { DAYS_PER_WEEK } from './useWeekSessions';
+import { WeekSchedule } from './WeekSchedule';
 import { WeekSwipeArea } from './WeekSwipeArea';
 
+/** Without a date, the screen follows today. */
 function selectDate(date: string | undefined): void {
     setScreenParams<'Schedule'>({ date });
 }
 
 export function ScheduleScreen(params: { date?: string; filter?: string }) {
-    const membership = useMembership();
+    const canBook = canEditSchedule(useMembership());
     const isWide = useIsWideLayout();
     const today = useToday();
     const [selectedSessionId, setSelectedSessionId] = useState<string>();
@@ -37,28 +35,29 @@ export function ScheduleScreen(params: { date?: string; filter?: string }) {
     const date = dateSchema.safeParse(params.date).data ?? today;
     // Pages are aligned to today, so the first one is always the coming seven days.
     const weekOffset = Math.floor(countDaysBetween(today, date) / DAYS_PER_WEEK);
-    const firstDate = addDays(today, weekOffset * DAYS_PER_WEEK);
-    const dates = listDates(firstDate, DAYS_PER_WEEK);
-
-    const rooms = useRecords(roomList, {});
-    const weekSessions = useWeekSessions(firstDate);
-    const isWeekPartial = useConnectionState().status === 'offline' && !weekSessions.isComplete;
-    const showsOwnOnly = params.filter === 'mine';
-    const sessions = weekSessions.items.filter(({ engineerId }) => !showsOwnOnly || engineerId === membership.memberId);
-
+    const week = useScheduleWeek({
+        firstDate: addDays(today, weekOffset * DAYS_PER_WEEK),
+        showsOwnOnly: params.filter === 'mine',
+    });
     const changeWeek = (weekCount: number) => selectDate(addDays(date, weekCount * DAYS_PER_WEEK));
-    const dayStrip = <DayStrip dates={dates} selectedDate={date} sessions={sessions} onSelect={selectDate} />;
-    const viewProps = {
-        date,
-        rooms: rooms.items,
-        sessions,
-        isPending: weekSessions.isPending,
-        onSelectSession: setSelectedSessionId,
-    };
+
     const month = formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'month' : 'monthYear');
+    const dayStrip = <DayStrip week={week} selectedDate={date} onSelect={selectDate} />;
+    const header = (
+        <>
+            <ScheduleControls
+                dateLabel={formatDate(date, 'long')}
+                showsOwnOnly={week.showsOwnOnly}
+                onChangeWeek={changeWeek}
+                onSelectToday={date === today ? undefined : () => selectDate(undefined)}
+            />
+            <ScheduleStatus week={week} />
+        </>
+    );
+    const viewProps = { date, week, header, onSelectSession: setSelectedSessionId };
 
     return (
-        <Screen
+        <ScreenFrame
             isFullWidth
             title={isWide ? navigationText.tabs.Schedule : month}
             subtitle={isWide ? formatDate(date, 'monthYear') : undefined}
@@ -70,7 +69,7 @@ export function ScheduleScreen(params: { date?: string; filter?: string }) {
                         label={scheduleText.goToDate}
                         onPress={() => setIsChoosingDate(true)}
                     />
-                    {canEditSchedule(membership) && (
+                    {canBook && (
                         <IconButton
                             icon="add"
                             size={28}
@@ -82,30 +81,13 @@ export function ScheduleScreen(params: { date?: string; filter?: string }) {
             }
             toolbar={!isWide && <WeekSwipeArea onChangeWeek={changeWeek}>{dayStrip}</WeekSwipeArea>}
         >
-            <ScheduleControls
-                dateLabel={formatDate(date, 'long')}
-                showsOwnOnly={showsOwnOnly}
-                onChangeWeek={changeWeek}
-                onSelectToday={date === today ? undefined : () => selectDate(undefined)}
-            />
-            <ReadState reads={[rooms, weekSessions]}>
-                {isWeekPartial && (
-                    <Callout tone="amber" icon="cloud-offline-outline" message={scheduleText.partialWeek} />
-                )}
-                {rooms.items.every(({ archived }) => archived) && sessions.length === 0 ? (
-                    <NoRoomsState />
-                ) : isWide ? (
-                    <WeekGrid {...viewProps} firstDate={firstDate} header={dayStrip} />
-                ) : (
-                    <DaySchedule {...viewProps} showsOwnOnly={showsOwnOnly} />
-                )}
-            </ReadState>
+            {isWide ? <WeekSchedule {...viewProps} dayStrip={dayStrip} /> : <DaySchedule {...viewProps} />}
             {selectedSessionId ? (
                 <SessionSheet sessionId={selectedSessionId} onClose={() => setSelectedSessionId(undefined)} />
             ) : null}
             {isChoosingDate && (
                 <GoToDateSheet initialDate={date} onSelect={selectDate} onClose={() => setIsChoosingDate(false)} />
             )}
-        </Screen>
+        </ScreenFrame>
     );
 }

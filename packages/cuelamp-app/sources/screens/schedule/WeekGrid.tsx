@@ -4,28 +4,28 @@ import {
     getDayRange,
     listDates,
     listSessionsOnDate,
-    type Interval,
     type Room,
     type Session,
 } from '@cuelamp/core';
-import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { Section } from '@/components/Section';
 import { Tappable } from '@/components/Tappable';
 import { useNow } from '@/hooks/useNow';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { openScreen } from '@/navigation/navigate';
 import { useMembership } from '@/sync/WorkspaceProvider';
 import { scheduleText } from '@/text/schedule';
-import type { ScheduleViewProps } from './DaySchedule';
-import { formatBookedDuration, groupSessionsByRoom } from './roomSessions';
+import { BookedDurationCaption } from './BookedDurationCaption';
+import { groupSessionsByRoom } from './roomSessions';
 import { SessionBlock } from './SessionBlock';
-import { RoomTimelines } from './timeline/RoomTimelines';
+import { useScheduleWeek, type WeekSelection } from './useScheduleWeek';
 import { useSessionLabels } from './useSessionLabels';
 import { DAYS_PER_WEEK } from './useWeekSessions';
+
+export const ROOM_COLUMN_WIDTH = 116;
 
 function BookCellButton({ room, date }: { room: Room; date: string }) {
     return (
@@ -39,24 +39,12 @@ function BookCellButton({ room, date }: { room: Room; date: string }) {
     );
 }
 
-function renderBookedDuration(sessions: Session[], bounds: Interval) {
-    return (
-        <AppText variant="caption" color="secondary">
-            {formatBookedDuration(sessions, bounds)}
-        </AppText>
-    );
-}
-
-/** The week as a grid of rooms by days, above the timelines of the selected date. `header` labels the seven columns. */
-export function WeekGrid({
-    date,
-    firstDate,
-    header,
-    rooms,
-    sessions,
-    isPending,
+/** A row of seven day cells per room. It is memoized and reads its own data, so a change of day does not render it again. */
+export const WeekGrid = memo(function WeekGrid({
     onSelectSession,
-}: ScheduleViewProps & { firstDate: string; header: ReactNode }) {
+    ...selection
+}: WeekSelection & { onSelectSession(sessionId: string): void }) {
+    const { firstDate, rooms, sessions, isPending } = useScheduleWeek(selection);
     const membership = useMembership();
     const now = useNow();
     const { formatTimeRange } = useTimeFormat();
@@ -82,43 +70,23 @@ export function WeekGrid({
             </AppText>
         </SessionBlock>
     );
-    return (
-        <>
-            <Section>
-                <View style={styles.header}>{header}</View>
-                {groupSessionsByRoom(rooms, sessions).map(({ room, sessions: roomSessions }) => (
-                    <View key={room.id} style={styles.row}>
-                        <View style={styles.roomCell}>
-                            <AppText variant="detailStrong" role="heading" aria-level={2} numberOfLines={3}>
-                                {room.name}
-                            </AppText>
-                            {renderBookedDuration(roomSessions, { start: from, end: to })}
-                        </View>
-                        {columns.map((column) => (
-                            <View key={column.date} style={styles.dayCell}>
-                                {column.sessions.filter(({ roomId }) => roomId === room.id).map(renderSession)}
-                                {canEditSchedule(membership) && !room.archived && (
-                                    <BookCellButton room={room} date={column.date} />
-                                )}
-                            </View>
-                        ))}
-                    </View>
-                ))}
-            </Section>
-            <Section title={formatDate(date, 'long')} isPadded>
-                <RoomTimelines
-                    date={date}
-                    rooms={rooms}
-                    sessions={sessions}
-                    renderCaption={renderBookedDuration}
-                    onSelectSession={onSelectSession}
-                />
-            </Section>
-        </>
-    );
-}
-
-const ROOM_COLUMN_WIDTH = 116;
+    return groupSessionsByRoom(rooms, sessions).map(({ room, sessions: roomSessions }) => (
+        <View key={room.id} style={styles.row}>
+            <View style={styles.roomCell}>
+                <AppText variant="detailStrong" role="heading" aria-level={2} numberOfLines={3}>
+                    {room.name}
+                </AppText>
+                <BookedDurationCaption sessions={roomSessions} bounds={{ start: from, end: to }} />
+            </View>
+            {columns.map((column) => (
+                <View key={column.date} style={styles.dayCell}>
+                    {column.sessions.filter(({ roomId }) => roomId === room.id).map(renderSession)}
+                    {canEditSchedule(membership) && !room.archived && <BookCellButton room={room} date={column.date} />}
+                </View>
+            ))}
+        </View>
+    ));
+});
 
 const styles = StyleSheet.create((theme) => ({
     header: { paddingLeft: ROOM_COLUMN_WIDTH, paddingVertical: theme.space.sm },

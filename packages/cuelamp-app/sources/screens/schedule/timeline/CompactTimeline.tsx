@@ -1,42 +1,56 @@
-import { getSessionStatus } from '@cuelamp/core';
+import { getSessionStatus, layOutTrack } from '@cuelamp/core';
 import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
-import type { Tone } from '@/theme';
+import Svg, { Line, Rect } from 'react-native-svg';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { SESSION_STATUS_TONES } from '../SessionStatusBadge';
 import { TimelineAxis } from './TimelineAxis';
-import { TimelineTrack, type TimelineProps } from './TimelineTrack';
+import type { TimelineProps } from './TimelineTrack';
+
+/** The mark for now spans the whole height and so stands out above and below the bars. */
+const HEIGHT = 22;
+const BAR_GEOMETRY = { y: 4, height: 14, rx: 6 };
 
 /** A room's day as colored bars, at the top of the card that lists the same sessions. */
-export function CompactTimeline(props: TimelineProps) {
+export function CompactTimeline({ timeline, sessions, now }: TimelineProps) {
+    const { colors } = useUnistyles().theme;
+    const { bars, nowPercent } = layOutTrack(timeline, sessions, now);
     return (
         <View aria-hidden style={styles.container}>
-            <TimelineTrack
-                {...props}
-                height={14}
-                renderSession={(session) => (
-                    <View style={styles.bar(SESSION_STATUS_TONES[getSessionStatus(session, props.now)])} />
+            <Svg width="100%" height={HEIGHT}>
+                <Rect {...BAR_GEOMETRY} width="100%" fill={colors.fill} />
+                {bars.map(({ session, leftPercent, widthPercent }, index) => (
+                    <Rect
+                        key={index}
+                        {...BAR_GEOMETRY}
+                        x={`${leftPercent}%`}
+                        width={`${widthPercent}%`}
+                        fill={colors[SESSION_STATUS_TONES[getSessionStatus(session, now)]]}
+                        stroke={colors.card}
+                    />
+                ))}
+                {nowPercent !== null && (
+                    <Line
+                        x1={`${nowPercent}%`}
+                        x2={`${nowPercent}%`}
+                        y1={0}
+                        y2={HEIGHT}
+                        stroke={colors.text}
+                        strokeWidth={2}
+                    />
                 )}
-            />
-            <TimelineAxis timeline={props.timeline} />
+            </Svg>
+            <TimelineAxis timeline={timeline} />
         </View>
     );
 }
 
 const styles = StyleSheet.create((theme) => ({
     container: {
-        gap: theme.space.xs,
-        paddingTop: theme.space.lg,
+        paddingTop: theme.space.md,
         paddingHorizontal: theme.space.lg,
         // Covers the divider of the first row.
         zIndex: 1,
         marginBottom: -1,
         backgroundColor: theme.colors.card,
     },
-    bar: (tone: Tone) => ({
-        flex: 1,
-        minWidth: 3,
-        marginHorizontal: 0.5,
-        borderRadius: 5,
-        backgroundColor: theme.colors[tone],
-    }),
 }));

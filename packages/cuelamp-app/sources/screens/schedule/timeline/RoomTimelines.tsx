@@ -14,13 +14,9 @@ import { Inline, Stack } from '@/components/Stack';
 import { useNow } from '@/hooks/useNow';
 import { useMembership } from '@/sync/WorkspaceProvider';
 import { groupSessionsByRoom } from '../roomSessions';
-import { SessionBlock } from '../SessionBlock';
 import { useSessionLabels } from '../useSessionLabels';
 import { TimelineAxis } from './TimelineAxis';
 import { TimelineTrack } from './TimelineTrack';
-
-const TRACK_HEIGHT = 44;
-const NARROW_BLOCK_PERCENT = 6;
 
 interface RoomTimelinesProps {
     date: string;
@@ -40,15 +36,6 @@ export function RoomTimelines({ date, rooms, sessions, renderCaption, onSelectSe
     const daySessions = listSessionsOnDate(sessions.filter(isSessionActive), date, timezone);
     const timeline = buildTimeline(date, daySessions, now, timezone);
 
-    const renderSession = (session: Session, widthPercent: number) => (
-        <SessionBlock
-            session={session}
-            now={now}
-            slotLabel={formatSlot(session)}
-            isNarrow={widthPercent < NARROW_BLOCK_PERCENT}
-            onPress={() => onSelectSession(session.id)}
-        />
-    );
     return (
         <Stack gap="sm">
             {groupSessionsByRoom(rooms, daySessions).map(({ room, sessions: roomSessions }) => (
@@ -64,8 +51,8 @@ export function RoomTimelines({ date, rooms, sessions, renderCaption, onSelectSe
                             timeline={timeline}
                             sessions={roomSessions}
                             now={now}
-                            height={TRACK_HEIGHT}
-                            renderSession={renderSession}
+                            formatSlot={formatSlot}
+                            onSelectSession={onSelectSession}
                         />
                     </View>
                 </Inline>

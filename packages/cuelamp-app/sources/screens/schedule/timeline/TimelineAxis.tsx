@@ -1,4 +1,5 @@
 import { getTimelinePercent, type Timeline } from '@cuelamp/core';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
@@ -6,22 +7,29 @@ import { useTimeFormat } from '@/hooks/useTimeFormat';
 
 const LABEL_WIDTH = 48;
 
+/** Memoized, because most labels stay the same from one day to the next. */
+const TickLabel = memo(function TickLabel({ text, leftPercent }: { text: string; leftPercent: number }) {
+    return (
+        <AppText
+            variant="monoCaption"
+            color="secondary"
+            align="center"
+            allowFontScaling={false}
+            style={styles.label(leftPercent)}
+        >
+            {text}
+        </AppText>
+    );
+});
+
 /** The hour labels under a track. Screen readers get the times from the sessions instead. */
 export function TimelineAxis({ timeline }: { timeline: Timeline }) {
     const { formatTime, uses24HourClock } = useTimeFormat();
+    const formatHour = (tick: string) => (uses24HourClock ? formatTime(tick) : formatTime(tick).replace(':00', ''));
     return (
         <View aria-hidden style={styles.axis}>
             {timeline.ticks.map((tick, index) => (
-                <AppText
-                    key={index}
-                    variant="monoCaption"
-                    color="secondary"
-                    align="center"
-                    allowFontScaling={false}
-                    style={styles.label(getTimelinePercent(timeline, tick))}
-                >
-                    {uses24HourClock ? formatTime(tick) : formatTime(tick).replace(':00', '')}
-                </AppText>
+                <TickLabel key={index} text={formatHour(tick)} leftPercent={getTimelinePercent(timeline, tick)} />
             ))}
         </View>
     );

@@ -1,7 +1,9 @@
-import { getTimelinePercent, isSessionActive, type Session, type Timeline } from '@cuelamp/core';
-import type { ReactNode } from 'react';
+import { layOutTrack, type Session, type Timeline } from '@cuelamp/core';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { SessionBlock } from '../SessionBlock';
+
+const NARROW_BLOCK_PERCENT = 8;
 
 export interface TimelineProps {
     timeline: Timeline;
@@ -11,43 +13,45 @@ export interface TimelineProps {
 }
 
 interface TimelineTrackProps extends TimelineProps {
-    height: number;
-    renderSession(session: Session, widthPercent: number): ReactNode;
+    formatSlot(session: Session): string;
+    onSelectSession(sessionId: string): void;
 }
 
-/** Positions a room's sessions, and a mark for the current time, along a timeline. */
-export function TimelineTrack({ timeline, sessions, now, height, renderSession }: TimelineTrackProps) {
+/** A room's day as labeled blocks, with a mark for now. */
+export function TimelineTrack({ timeline, sessions, now, formatSlot, onSelectSession }: TimelineTrackProps) {
+    const { bars, nowPercent } = layOutTrack(timeline, sessions, now);
     return (
-        <View style={styles.track(height)}>
-            {sessions.filter(isSessionActive).map((session, index) => {
-                const leftPercent = getTimelinePercent(timeline, session.start);
-                const widthPercent = getTimelinePercent(timeline, session.end) - leftPercent;
-                return (
-                    <View
-                        key={index}
-                        style={{ position: 'absolute', height, left: `${leftPercent}%`, width: `${widthPercent}%` }}
-                    >
-                        {renderSession(session, widthPercent)}
-                    </View>
-                );
-            })}
-            {now >= timeline.start && now < timeline.end && (
-                <View style={styles.nowMark(getTimelinePercent(timeline, now))} />
-            )}
+        <View style={styles.track}>
+            {bars.map(({ session, leftPercent, widthPercent }, index) => (
+                <View key={index} style={styles.bar(leftPercent, widthPercent)}>
+                    <SessionBlock
+                        session={session}
+                        now={now}
+                        slotLabel={formatSlot(session)}
+                        isNarrow={widthPercent < NARROW_BLOCK_PERCENT}
+                        onPress={() => onSelectSession(session.id)}
+                    />
+                </View>
+            ))}
+            {nowPercent !== null && <View style={styles.nowMark(nowPercent)} />}
         </View>
     );
 }
 
 const styles = StyleSheet.create((theme) => ({
-    track: (height: number) => ({ height, borderRadius: 7, backgroundColor: theme.colors.fill }),
+    track: { height: theme.size.touchTarget, borderRadius: 7, backgroundColor: theme.colors.fill },
+    bar: (leftPercent: number, widthPercent: number) => ({
+        position: 'absolute',
+        left: `${leftPercent}%`,
+        width: `${widthPercent}%`,
+    }),
     nowMark: (leftPercent: number) => ({
         position: 'absolute',
         top: -4,
         bottom: -4,
-        left: `${Math.round(leftPercent * 10) / 10}%`,
+        left: `${leftPercent}%`,
         width: 2,
         marginLeft: -1,
-        borderRadius: 1,
         backgroundColor: theme.colors.text,
         pointerEvents: 'none',
     }),
