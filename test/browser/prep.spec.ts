@@ -5,7 +5,7 @@ async function clickButtons(page, ...names) {
     for (const name of names) await page.getByRole('button', { name, exact: typeof name === 'string' }).click();
 }
 
-async function waitForCachedReads(page, expectedTexts) {
+async function waitUntilCached(page, expectedTexts) {
     const readStoredData = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
     for (const text of expectedTexts) await expect.poll(readStoredData).toContain(text);
 }
@@ -60,7 +60,7 @@ test('two phones start one checklist offline, and both ticks end up on both', as
     async function tickOffline(member, text) {
         const page = await openApp(member, '/more');
         await expect(page.getByText('Live', { exact: true })).toBeVisible();
-        await waitForCachedReads(page, ['The Paper Kilns', text]);
+        await waitUntilCached(page, ['The Paper Kilns', text]);
         await page.context().setOffline(true);
         await page.getByRole('tab', { name: 'Prep' }).click();
         await clickButtons(page, /The Paper Kilns/);

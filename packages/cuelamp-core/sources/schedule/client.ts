@@ -5,12 +5,15 @@ import { defineList } from '../records/list';
 import { baseRecordSchema, defineRecordType } from '../records/recordType';
 import { hasPermission } from '../team/permissions';
 
+/** Unicode normalization can triple the length of a text. */
+const MAX_NORMALIZED_NAME_LENGTH = 3 * LIMITS.nameLength;
+
 const phoneSchema = createTextSchema(LIMITS.nameLength);
 
 const clientSchema = baseRecordSchema.extend({
     name: nameSchema,
     /** `normalizeName(name)`, the key for sorting and searching. PostgreSQL fills it in on rows imported without it. */
-    normalizedName: createTextSchema(LIMITS.nameLength).optional(),
+    normalizedName: createTextSchema(MAX_NORMALIZED_NAME_LENGTH).optional(),
     email: emailSchema.nullable(),
     phone: phoneSchema.nullable(),
 });

@@ -12,6 +12,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { Inline } from '@/components/Stack';
 import { Tappable } from '@/components/Tappable';
 import { useNow } from '@/hooks/useNow';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
@@ -24,8 +25,6 @@ import { SessionBlock } from './SessionBlock';
 import { useScheduleWeek, type WeekSelection } from './useScheduleWeek';
 import { useSessionLabels } from './useSessionLabels';
 import { DAYS_PER_WEEK } from './useWeekSessions';
-
-export const ROOM_COLUMN_WIDTH = 116;
 
 function BookCellButton({ room, date }: { room: Room; date: string }) {
     return (
@@ -71,35 +70,41 @@ export const WeekGrid = memo(function WeekGrid({
         </SessionBlock>
     );
     return groupSessionsByRoom(rooms, sessions).map(({ room, sessions: roomSessions }) => (
-        <View key={room.id} style={styles.row}>
-            <View style={styles.roomCell}>
-                <AppText variant="detailStrong" role="heading" aria-level={2} numberOfLines={3}>
+        <View key={room.id}>
+            <Inline style={styles.roomHeading}>
+                <AppText variant="detailStrong" role="heading" aria-level={2} numberOfLines={1}>
                     {room.name}
                 </AppText>
                 <BookedDurationCaption sessions={roomSessions} bounds={{ start: from, end: to }} />
+            </Inline>
+            <View style={styles.dayCells}>
+                {columns.map((column) => (
+                    <View key={column.date} style={styles.dayCell}>
+                        {column.sessions.filter(({ roomId }) => roomId === room.id).map(renderSession)}
+                        {canEditSchedule(membership) && !room.archived && (
+                            <BookCellButton room={room} date={column.date} />
+                        )}
+                    </View>
+                ))}
             </View>
-            {columns.map((column) => (
-                <View key={column.date} style={styles.dayCell}>
-                    {column.sessions.filter(({ roomId }) => roomId === room.id).map(renderSession)}
-                    {canEditSchedule(membership) && !room.archived && <BookCellButton room={room} date={column.date} />}
-                </View>
-            ))}
         </View>
     ));
 });
 
 const styles = StyleSheet.create((theme) => ({
-    header: { paddingLeft: ROOM_COLUMN_WIDTH, paddingVertical: theme.space.sm },
-    row: { flexDirection: 'row', minHeight: 72, borderTopWidth: 1, borderColor: theme.colors.divider },
-    roomCell: {
-        width: ROOM_COLUMN_WIDTH,
-        paddingVertical: theme.space.md,
-        paddingLeft: theme.space.lg,
-        paddingRight: theme.space.xs,
+    roomHeading: {
+        paddingVertical: theme.space.sm,
+        paddingHorizontal: theme.space.md,
+        borderTopWidth: 1,
+        borderBottomWidth: 1,
+        borderColor: theme.colors.divider,
     },
+    // Every cell draws its left border. The negative margin clips the first one.
+    dayCells: { flexDirection: 'row', marginLeft: -1 },
     dayCell: {
         flex: 1,
         minWidth: 0,
+        minHeight: theme.size.row,
         gap: theme.space.xs,
         padding: theme.space.xs,
         borderLeftWidth: 1,

@@ -9,7 +9,7 @@ import { BookedDurationCaption } from './BookedDurationCaption';
 import type { ScheduleViewProps } from './DaySchedule';
 import { groupSessionsByRoom } from './roomSessions';
 import { RoomTimelines } from './timeline/RoomTimelines';
-import { ROOM_COLUMN_WIDTH, WeekGrid } from './WeekGrid';
+import { WeekGrid } from './WeekGrid';
 
 /** The week as rooms by days, above the timelines of the selected date. `dayStrip` labels the seven columns. */
 export function WeekSchedule({
@@ -54,5 +54,5 @@ export function WeekSchedule({
 
 const styles = StyleSheet.create((theme) => ({
     content: { gap: theme.space.lg, paddingTop: theme.space.lg, paddingBottom: 40 },
-    columnLabels: { paddingLeft: ROOM_COLUMN_WIDTH, paddingVertical: theme.space.sm },
+    columnLabels: { paddingVertical: theme.space.sm },
 }));
