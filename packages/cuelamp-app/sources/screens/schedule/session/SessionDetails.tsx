@@ -1,13 +1,5 @@
-import {
-    canEditSchedule,
-    canReadInvoices,
-    isSessionActive,
-    sessionCancelEdit,
-    sessionConfirmEdit,
-    type Session,
-} from '@cuelamp/core';
+import { canEditSchedule, canReadInvoices, isSessionActive, sessionCancelEdit, type Session } from '@cuelamp/core';
 import { Platform } from 'react-native';
-import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { requestConfirmation } from '@/components/overlays/dialogs';
 import { Row } from '@/components/Row';
@@ -21,6 +13,7 @@ import { BookingBillingRow } from '../../money/BookingBillingRow';
 import { SessionPatchRow } from '../../patch/SessionPatchRow';
 import { SessionChecklistRows } from '../../prep/SessionChecklistRows';
 import { EngineerRow } from '../slots/EngineerRow';
+import { ConfirmButton } from './ConfirmButton';
 import { ExtendSection } from './ExtendSection';
 import { HistorySection } from './HistorySection';
 
@@ -39,7 +32,6 @@ export function SessionDetails({ session, onOpenStep, onNavigate }: SessionDetai
     const isEditable = hasEditPermission && isSessionActive(session);
     const submitEdit = useSubmitEdit();
 
-    const [confirmSession, isConfirming] = useAction(() => submitEdit(sessionConfirmEdit, { id: session.id }));
     const [cancelSession] = useAction(async () => {
         const { title, message, action, keep } = sessionText.cancel;
         const request = { title: title(session.clientName), message, confirmLabel: action, cancelLabel: keep };
@@ -91,9 +83,7 @@ export function SessionDetails({ session, onOpenStep, onNavigate }: SessionDetai
                 <SessionPatchRow session={session} onNavigate={onNavigate} />
             </Section>
             {isEditable && <ExtendSection session={session} />}
-            {isEditable && session.status === 'tentative' && (
-                <Button label={sessionText.confirm} isBusy={isConfirming} onPress={confirmSession} />
-            )}
+            {isEditable && <ConfirmButton session={session} />}
             {(hasEditPermission || canReadInvoices(membership)) && (
                 <Section>
                     <Row
