@@ -14,6 +14,7 @@ import { prepareDatabase } from './storage/databasePrepare';
 
 /** The job queue and the socket adapter each hold one connection for LISTEN and share the rest. */
 const MESSAGING_POOL_SIZE = 4;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 interface ServerOptions {
     settings: Settings;
@@ -54,7 +55,10 @@ export async function startServer({
     );
 
     async function stop(): Promise<void> {
+        // Closing ends only the connections that are idle at that moment. A keep-alive one would stay open after its response.
+        const idleCheckTimer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
         await Promise.all([app.close(), live.close(), metricsServer?.close(), stopJobRunner()]);
+        clearInterval(idleCheckTimer);
         await Promise.all([database.destroy(), messagingPool.end()]);
     }
     return { context, url, stop };

@@ -47,7 +47,7 @@ export function createEditSender({ api, workspaceId, queue, tabs, onAccepted }: 
                 await queue.removeEdit(edit.id, { edit, code: error.code, message: error.message });
                 return;
             }
-            await queue.recordFailedAttempt(edit);
+            if (!isStopped) await queue.recordFailedAttempt(edit);
             throw error;
         }
     }

@@ -17,8 +17,8 @@ interface LiveConnectionOptions {
     clock: ServerClock;
     workspaceId: string;
     onCommit(commit: Commit): void;
-    /** Commits may have been missed. */
-    onResync(): void;
+    /** Commits up to `revision` may have been missed. */
+    onResync(revision: number): void;
     /** The server refused the token or the membership. */
     onAccessDenied(): void;
 }
@@ -66,7 +66,7 @@ export function createLiveConnection({
     function handleResync(revision: number): void {
         lastRevision = revision;
         store.setState({ status: 'live', disconnectedAt: undefined });
-        onResync();
+        onResync(revision);
     }
 
     socket.on('resync', ({ revision }) => handleResync(revision));

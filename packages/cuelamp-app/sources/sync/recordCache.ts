@@ -108,8 +108,20 @@ export function createRecordCache(queryClient: QueryClient, api: ApiClient) {
         );
     }
 
+    /** Forgets what is newer than the server's `revision`, which happens when the server is restored from a backup. */
+    function discardRevisionsAfter(revision: number): void {
+        recentVersions.clear();
+        queryClient.removeQueries({
+            queryKey: [RECORDS_KEY],
+            predicate: (query) =>
+                query.getObserversCount() === 0 &&
+                ((query.state.data as CachedRecords | undefined)?.revision ?? 0) > revision,
+        });
+    }
+
     return {
         applyCommit,
+        discardRevisionsAfter,
         fetchSource,
         fetchNextPage,
         listKnownRecords,

@@ -94,7 +94,10 @@ export async function openWorkspaceSync(options: WorkspaceSyncOptions) {
         clock,
         workspaceId,
         onCommit: applyCommit,
-        onResync: resynchronize,
+        onResync(revision) {
+            cache.discardRevisionsAfter(revision);
+            resynchronize();
+        },
         onAccessDenied: onMembershipStale,
     });
 

@@ -8,6 +8,12 @@ import { JOB_TIMEOUT_MS, type Job } from './job';
 const JOB_CONCURRENCY = 4;
 const UNLOCK_INTERVAL_MS = 30_000;
 
+/** A worker exits when it cannot record a job's result. By default that stops the whole runner. */
+const REPLACE_WORKER_PLUGIN: GraphileConfig.Plugin = {
+    name: 'ReplaceWorkerPlugin',
+    worker: { hooks: { poolWorkerPrematureExit: (_context, { replaceWithNewWorker }) => replaceWithNewWorker() } },
+};
+
 function createTask(job: Job, context: ServerContext): Task {
     return async (storedPayload, helpers) => {
         const { encrypted } = storedPayload as { encrypted?: string };
@@ -32,6 +38,7 @@ export async function startJobRunner(jobs: Job[], pool: pg.Pool, context: Server
         pgPool: pool,
         concurrency: JOB_CONCURRENCY,
         noHandleSignals: true,
+        preset: { plugins: [REPLACE_WORKER_PLUGIN] },
         taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(job, context)])),
         parsedCronItems: parseCronItems(
             jobs.flatMap(({ name, schedule, maxAttempts }) =>

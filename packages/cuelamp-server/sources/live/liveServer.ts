@@ -54,6 +54,15 @@ function toHandshakeError(error: unknown): Error {
         : new Error('Server unavailable');
 }
 
+/** The adapter does not release its LISTEN connection when that is lost, which would use up the pool after a few outages. */
+function createAdapterPool(pool: pg.Pool): pg.Pool {
+    async function connect(): Promise<pg.PoolClient> {
+        const client = await pool.connect();
+        return client.once('end', () => client.release(true));
+    }
+    return { connect, query: pool.query.bind(pool) } as pg.Pool;
+}
+
 export function attachLiveServer(
     httpServer: HttpServer,
     pool: pg.Pool,
@@ -67,7 +76,7 @@ export function attachLiveServer(
         transports: ['websocket'],
         serveClient: false,
         maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES,
-        adapter: createAdapter(pool, { errorHandler: logFailure }),
+        adapter: createAdapter(createAdapterPool(pool), { errorHandler: logFailure }),
     });
     io.use((socket, next) =>
         authenticateSocket(socket, context).then(
