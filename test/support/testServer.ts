@@ -7,6 +7,7 @@ import { createLogger } from '@cuelamp/server/logger';
 import { startServer } from '@cuelamp/server/server';
 import { createServices } from '@cuelamp/server/services/services';
 import { readSettings, type Environment } from '@cuelamp/server/settings';
+import { connectClient } from '@cuelamp/server/storage/database';
 import getPort from 'get-port';
 import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/databases';
 import { startStandIns } from '../../dev/standIns';
@@ -63,12 +64,18 @@ function createTestClock() {
 interface TestServerOptions {
     environment?: Environment;
     webAppDirectory?: string;
+    /** A database dump to load before the server migrates. */
+    initialSql?: string;
 }
 
 /** Starts the real server in this process, on a scratch database. Error-level log lines are also printed. */
 export async function startTestServer(options: TestServerOptions = {}) {
     const { environment, standIns, databaseName, dispose } = await createTestEnvironment(options.environment);
     const settings = readSettings(environment);
+    if (options.initialSql) {
+        const client = await connectClient(settings.DATABASE_URL);
+        await client.query(options.initialSql).finally(() => client.end());
+    }
     const clock = createTestClock();
     const logLines: string[] = [];
     const logger = createLogger(settings, {
