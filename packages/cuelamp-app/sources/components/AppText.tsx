@@ -18,5 +18,6 @@ const styles = StyleSheet.create((theme) => ({
         color: theme.colors[color],
         textAlign: textAlign ?? 'left',
         flexShrink: 1,
+        minWidth: 0,
     }),
 }));

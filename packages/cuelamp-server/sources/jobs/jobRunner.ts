@@ -11,7 +11,7 @@ const UNLOCK_INTERVAL_MS = 30_000;
 /** A worker exits when it cannot record a job's result. By default that stops the whole runner. */
 const REPLACE_WORKER_PLUGIN: GraphileConfig.Plugin = {
     name: 'ReplaceWorkerPlugin',
-    worker: { hooks: { poolWorkerPrematureExit: (_context, { replaceWithNewWorker }) => replaceWithNewWorker() } },
+    worker: { middleware: { poolWorkerPrematureExit: (_next, { replaceWithNewWorker }) => replaceWithNewWorker() } },
 };
 
 function createTask(job: Job, context: ServerContext): Task {
