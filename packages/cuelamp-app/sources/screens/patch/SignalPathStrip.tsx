@@ -24,9 +24,12 @@ function selectVisibleStages(stages: SignalStage[], port: Port, count: number): 
     return stages.slice(startIndex, startIndex + count);
 }
 
-function StageTile({ stage, port }: { stage: SignalStage; port: Port }) {
+/** Labels a stage with its port that faces the traced one. */
+function StageTile({ stage, port, isUpstream }: { stage: SignalStage; port: Port; isUpstream: boolean }) {
     const isTraced = isTracedStage(stage, port);
-    const { label } = isTraced ? port : stage.ports[0];
+    const [firstPort, lastPort = firstPort] = stage.ports;
+    const facingPort = isUpstream ? lastPort : firstPort;
+    const { label } = isTraced ? port : facingPort;
     return (
         <View style={styles.tile(isTraced)}>
             <AppText variant="captionStrong" color={isTraced ? 'inverse' : 'text'} align="center" numberOfLines={2}>
@@ -48,6 +51,7 @@ export function SignalPathStrip({ port }: { port: Port }) {
 
     const branches = traceSignalPath(graph, port);
     const stages = selectVisibleStages(branches[0].stages, port, stageCount);
+    const tracedIndex = stages.findIndex((stage) => isTracedStage(stage, port));
     const hiddenCount = branches.flatMap((branch) => branch.stages).length - stages.length;
     return (
         <Section
@@ -62,7 +66,7 @@ export function SignalPathStrip({ port }: { port: Port }) {
                 {stages.map((stage, index) => (
                     <Fragment key={stage.id}>
                         {index > 0 && <Icon name="arrow-forward" size={14} color="secondary" />}
-                        <StageTile stage={stage} port={port} />
+                        <StageTile stage={stage} port={port} isUpstream={index < tracedIndex} />
                     </Fragment>
                 ))}
             </Tappable>
