@@ -17,6 +17,7 @@ test.for([
     ['Line 1 - line 24', 'Line 1', 'Line 24'],
     ['A1-A24', 'A1', 'A24'],
     ['25-48', '25', '48'],
+    ['1-12,101-112', '1', '112'],
     ['Tape 1-24 return', 'Tape 1 return', 'Tape 24 return'],
     ['Bay 2 top 1-24', 'Bay 2 top 1', 'Bay 2 top 24'],
     ['Bay 2 - Line 1-24', 'Bay 2 - Line 1', 'Bay 2 - Line 24'],
@@ -34,8 +35,8 @@ test('commas, semicolons, tabs and line breaks separate entries', () => {
     expect(parsePortLabels('Aux 1-2,L; R\tCue\r\nSub')).toEqual(['Aux 1', 'Aux 2', 'L', 'R', 'Cue', 'Sub']);
 });
 
-test('a range may fill a device', () => {
-    expect(parsePortLabels('1-1024')).toHaveLength(1024);
+test.for(['1-1024', '1-1,024'])('"%s" fills a device', (text) => {
+    expect(parsePortLabels(text)).toHaveLength(1024);
 });
 
 test.for([

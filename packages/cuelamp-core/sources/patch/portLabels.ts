@@ -9,6 +9,8 @@ const DASH = String.raw` ?(?:[-\u2010-\u2015\u2212~…]+|\.{2,}|to|thru|through)
 const RANGE = new RegExp(String.raw`(\d+)${DASH}(\d+)`, 'i');
 /** The start of a range that repeats its name, such as "Line 1 – Line 24". */
 const REPEATED_NAME = new RegExp(String.raw`^(.*\D)(\d+)${DASH}\1(?=\d)`, 'i');
+/** The comma in "1-1,024", which separates digits and not entries. */
+const THOUSANDS_COMMA = new RegExp(String.raw`(\d${DASH}\d{1,2}),(\d{3})(?!\d|${DASH})`, 'gi');
 
 function createLabelRefusal(message: string): Refusal {
     return new Refusal('invalid_input', message, { status: 400 });
@@ -39,6 +41,7 @@ function findDuplicateLabel(labels: string[]): string | undefined {
 /** Reads a list of names and ranges, such as "Line 1–24, Mix L, Mix R". Throws a `Refusal` that says what is wrong. */
 export function parsePortLabels(text: string): string[] {
     const entries = text
+        .replace(THOUSANDS_COMMA, '$1$2')
         .split(ENTRY_SEPARATOR)
         .map((entry) => entry.replace(/\s+/g, ' ').trim())
         .filter((entry) => entry !== '');

@@ -13,7 +13,7 @@ import { MissingRecordScreen } from './MissingRecordScreen';
 import { buildRecallSections, type RecallStep } from './recallSections';
 import { RecallSummary } from './RecallSummary';
 import { useDeleteAction } from './useDeleteAction';
-import { usePatch, type PatchState } from './usePatch';
+import { usePatch } from './usePatch';
 import { useSavePatch } from './useSavePatch';
 
 const STEP_ICONS = {
