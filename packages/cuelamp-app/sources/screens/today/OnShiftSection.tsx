@@ -48,7 +48,6 @@ export function OnShiftSection({ onOpenSheet }: TodaySectionProps) {
     const members = useRecordsById(memberList);
     const rooms = useRecordsById(roomList);
     const now = useNow();
-    const { formatDayAndTime } = useTimeFormat();
     const ageNote = useListAgeNote(openShifts.updatedAtMs);
     const runningSessions = useTodaySessions().items.filter(
         (session) => getSessionStatus(session, now) === 'in_progress',

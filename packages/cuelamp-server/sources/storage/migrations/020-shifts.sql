@@ -15,6 +15,7 @@ create table shifts (
 );
 create unique index shifts_one_open on shifts (workspace_id, member_id) where clock_out is null;
 create index shifts_by_clock_in on shifts (workspace_id, clock_in, id);
+create index shifts_by_member_clock_in on shifts (workspace_id, member_id, clock_in);
 create index shifts_by_member_clock_out on shifts (workspace_id, member_id, clock_out);
 
 create table planned_shifts (
