@@ -52,9 +52,13 @@ async function uploadAndRead(server, member, content = png) {
     return waitForRead(member, id);
 }
 
-function waitForReadJobs({ context }) {
-    const query = sql`select from graphile_worker.jobs where task_identifier = 'receipt_read'`;
-    return waitUntil(async () => (await query.execute(context.database)).rows.length === 0);
+async function listReadJobs({ context }) {
+    const query = sql`select locked_at from graphile_worker.jobs where task_identifier = 'receipt_read'`;
+    return (await query.execute(context.database)).rows;
+}
+
+function waitForReadJobs(server) {
+    return waitUntil(async () => (await listReadJobs(server)).length === 0);
 }
 
 test('a read with consent stores the extracted details in cents', async ({ server, member, reader }) => {
@@ -215,6 +219,7 @@ test('a read that waits for its Retry-After survives a restart', async () => {
     standIns.reader.queueReplies(createBusyReply(1));
     const { id } = await uploadReceipt(firstServer, owner, png, { aiConsent: true });
     await waitUntil(() => standIns.reader.requests.length > 0);
+    await waitUntil(async () => (await listReadJobs(firstServer)).every(({ lockedAt }) => lockedAt === null));
 
     await firstServer.stop();
     onTestFinished((await startServer(options)).stop);

@@ -9,6 +9,7 @@ import {
     type Expense,
 } from '@cuelamp/core';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -27,19 +28,22 @@ import { ExpenseFormSheet } from './ExpenseFormSheet';
 import { ExpenseHistorySection } from './ExpenseHistorySection';
 import { ExpenseLinksSection } from './ExpenseLinksSection';
 
+/** The largest amount, in cents, that fits one line of the hero size at 320 points. */
+const MAX_HERO_AMOUNT = 9_999_999;
+
 function ExpenseSummary({ expense, isPending }: { expense: Expense; isPending: boolean }) {
     const { vendor, amount, date, category, tax, note } = expense;
     return (
         <Stack gap="xs">
             <Inline isSpread>
-                <AppText variant="strong">{vendor}</AppText>
+                <AppText variant="strong" style={styles.vendor}>
+                    {vendor}
+                </AppText>
                 {isPending && (
                     <Icon name="cloud-upload-outline" size={18} color="amber" label={commonText.waitingToSync} />
                 )}
             </Inline>
-            <AppText variant="hero" numberOfLines={1} adjustsFontSizeToFit>
-                {formatAmount(amount)}
-            </AppText>
+            <AppText variant={amount <= MAX_HERO_AMOUNT ? 'hero' : 'figure'}>{formatAmount(amount)}</AppText>
             <AppText variant="detail" color="secondary">
                 {joinDetails(
                     formatDate(date, 'withYear'),
@@ -85,3 +89,5 @@ export function ExpenseScreen({ id }: { id: string }) {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({ vendor: { flex: 1, minWidth: 0 } });
