@@ -2,7 +2,6 @@ import {
     formatAmount,
     formatDate,
     formatReportPeriod,
-    formatShortAmount,
     splitReportPeriod,
     sumReportDays,
     type ProfitAndLoss,
@@ -50,7 +49,7 @@ function LegendEntry({ color, label, amount }: { color: ColorName; label: string
     return (
         <Inline gap="xs">
             <Dot color={color} size={8} />
-            <AppText variant="detail" color="secondary">{`${label} ${formatShortAmount(amount)}`}</AppText>
+            <AppText variant="detail" color="secondary">{`${label} ${formatAmount(amount)}`}</AppText>
         </Inline>
     );
 }

@@ -49,12 +49,6 @@ function buildComparisonTables({ report, previousReport }: Statement): PdfTable[
 
     return [
         {
-            title: 'Summary',
-            columns,
-            rows: [buildRow('Income', ({ income }) => income), buildRow('Expenses', ({ expenses }) => expenses)],
-            totalRow: buildRow('Net profit', ({ profit }) => profit),
-        },
-        {
             title: 'Income',
             columns,
             rows: [
@@ -69,6 +63,7 @@ function buildComparisonTables({ report, previousReport }: Statement): PdfTable[
             rows: categories.map((category) => buildRow(category, (source) => getCategoryAmount(source, category))),
             totalRow: buildRow('Total expenses', ({ expenses }) => expenses),
         },
+        { title: 'Result', columns, rows: [], totalRow: buildRow('Net profit', ({ profit }) => profit) },
     ];
 }
 
@@ -95,9 +90,9 @@ export function renderProfitAndLossPdf(statement: Statement): Promise<Buffer> {
     const unit = findReportUnit(report);
 
     return renderPdf({ title, footer }, (document) => {
-        drawHeading(document, { title, subtitle: `${studioName} · ${dates} · US dollars` });
+        drawHeading(document, { title, subtitle: `${studioName} · ${dates} · Cash basis · US dollars` });
         for (const table of buildComparisonTables(statement)) drawTable(document, table);
+        if (unit === 'quarter' || unit === 'year') drawTable(document, buildMonthTable(report));
         drawParagraph(document, CASH_BASIS_NOTE, 'detail');
-        if (unit === 'quarter' || unit === 'year') drawTable(document.addPage(), buildMonthTable(report));
     });
 }
