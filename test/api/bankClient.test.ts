@@ -3,18 +3,10 @@ import fastify from 'fastify';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { startBank } from '../../dev/standIns/bank';
 import { CHECKING_ACCOUNT } from '../../dev/standIns/bankAccounts';
+import { BANK_FAULT_CASES } from '../support/testBank';
 
 const RANGE = { from: '2027-05-01T00:00:00.000Z', to: '2027-06-01T00:00:00.000Z' };
 const SHORT_TIMEOUTS = { claimMs: 50, accountsMs: 50 };
-const FAULT_CASES = [
-    ['unpaid', 'unpaid'],
-    ['revoked', 'revoked'],
-    ['rateLimited', 'rate_limited'],
-    ['serverError', 'unavailable'],
-    ['connectionReset', 'unavailable'],
-    ['invalidBody', 'invalid_response'],
-    ['truncatedBody', 'invalid_response'],
-];
 
 let bank, client, allowedServer, outsideServer;
 
@@ -103,7 +95,7 @@ test('a redirect is not followed', async () => {
     expect(outsideServer.requests).toEqual([]);
 });
 
-test.for(FAULT_CASES)('the fault %s fails a claim as %s', async ([fault, failure]) => {
+test.for(BANK_FAULT_CASES)('the fault %s fails a claim as %s', async ([fault, failure]) => {
     bank.faults.claim = fault;
 
     await expect(claimNewToken()).rejects.toMatchObject({ failure });

@@ -15,7 +15,13 @@ import { createBankClient } from '@cuelamp/server/services/bank/bankClient';
 import { expect } from 'vitest';
 import { buildSimpleFinTransaction, CHECKING_ACCOUNT } from '../../dev/standIns/bankAccounts';
 import { test } from '../support/apiTest';
-import { connectTestBank, getStudioToday, importTransactions, runBankImport } from '../support/testBank';
+import {
+    BANK_FAULT_CASES,
+    connectTestBank,
+    getStudioToday,
+    importTransactions,
+    runBankImport,
+} from '../support/testBank';
 
 test.afterEach(({ server }) => {
     Object.assign(server.standIns.bank.faults, { claim: undefined, accounts: undefined });
@@ -23,13 +29,7 @@ test.afterEach(({ server }) => {
 });
 
 test.for([
-    ['unpaid', 'unpaid'],
-    ['revoked', 'revoked'],
-    ['rateLimited', 'rate_limited'],
-    ['serverError', 'unavailable'],
-    ['connectionReset', 'unavailable'],
-    ['invalidBody', 'invalid_response'],
-    ['truncatedBody', 'invalid_response'],
+    ...BANK_FAULT_CASES,
     ['hang', 'unavailable', { accountsMs: 50 }],
     ['hangInBody', 'unavailable', { accountsMs: 50 }],
 ])(

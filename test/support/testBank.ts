@@ -15,6 +15,17 @@ import { buildSimpleFinTransaction, CHECKING_ACCOUNT, type SimpleFinAccount } fr
 import type { TestServer } from './testServer';
 import type { TestStudio } from './testStudio';
 
+/** Each stand-in fault that fails without a timeout, and the expected failure. */
+export const BANK_FAULT_CASES = [
+    ['unpaid', 'unpaid'],
+    ['revoked', 'revoked'],
+    ['rateLimited', 'rate_limited'],
+    ['serverError', 'unavailable'],
+    ['connectionReset', 'unavailable'],
+    ['invalidBody', 'invalid_response'],
+    ['truncatedBody', 'invalid_response'],
+];
+
 export function getStudioToday({ context, timezone }: TestStudio): string {
     return toLocalDate(context.services.clock.getNow(), timezone);
 }

@@ -25,8 +25,6 @@ function InstitutionSection({ institution, accounts }: { institution: string; ac
             {accounts.map((account) => (
                 <Row
                     key={account.id}
-                    icon="business-outline"
-                    iconColor="blue"
                     title={formatBankAccountLabel(account)}
                     subtitle={bankText.balanceTime(formatDayAndTime(account.lastSync))}
                     figure={formatAmount(account.balance)}

@@ -23,7 +23,9 @@ export function CategorySection({ report: { from, to, expenses, expensesByCatego
                         style={styles.row}
                     >
                         <Inline>
-                            <AppText style={styles.category}>{category}</AppText>
+                            <AppText numberOfLines={2} style={styles.category}>
+                                {category}
+                            </AppText>
                             <AppText variant="mono">{formatAmount(amount)}</AppText>
                             <Icon name="chevron-forward-outline" size={18} color="secondary" />
                         </Inline>
@@ -45,5 +47,5 @@ export function CategorySection({ report: { from, to, expenses, expensesByCatego
 const styles = StyleSheet.create((theme) => ({
     rows: { paddingTop: theme.space.xs, paddingBottom: theme.space.sm },
     row: { gap: 6, paddingHorizontal: theme.space.lg, paddingVertical: 10 },
-    category: { flex: 1 },
+    category: { flex: 1, minWidth: 0 },
 }));
