@@ -4,7 +4,7 @@ import { IconButton } from '@/components/IconButton';
 import { ScreenFrame } from '@/components/Screen';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useToday } from '@/hooks/useNow';
-import { openScreen, setScreenParams } from '@/navigation/navigate';
+import { openScreen } from '@/navigation/navigate';
 import { useMembership } from '@/sync/WorkspaceProvider';
 import { bookingText } from '@/text/booking';
 import { navigationText } from '@/text/navigation';
@@ -15,15 +15,11 @@ import { GoToDateSheet } from './GoToDateSheet';
 import { ScheduleControls } from './ScheduleControls';
 import { ScheduleStatus } from './ScheduleStatus';
 import { SessionSheet } from './SessionSheet';
+import { useDateParam } from './useDateParam';
 import { useScheduleWeek } from './useScheduleWeek';
 import { DAYS_PER_WEEK } from './useWeekSessions';
 import { WeekSchedule } from './WeekSchedule';
 import { WeekSwipeArea } from './WeekSwipeArea';
-
-/** Without a date, the screen follows today. */
-function selectDate(date: string | undefined): void {
-    setScreenParams<'Schedule'>({ date });
-}
 
 export function ScheduleScreen(params: { date?: string; filter?: string }) {
     const canBook = canEditSchedule(useMembership());
@@ -32,7 +28,8 @@ export function ScheduleScreen(params: { date?: string; filter?: string }) {
     const [selectedSessionId, setSelectedSessionId] = useState<string>();
     const [isChoosingDate, setIsChoosingDate] = useState(false);
 
-    const date = dateSchema.safeParse(params.date).data ?? today;
+    const [dateParam, selectDate] = useDateParam(params.date);
+    const date = dateSchema.safeParse(dateParam).data ?? today;
     // Pages are aligned to today, so the first one is always the coming seven days.
     const weekOffset = Math.floor(countDaysBetween(today, date) / DAYS_PER_WEEK);
     const week = useScheduleWeek({
