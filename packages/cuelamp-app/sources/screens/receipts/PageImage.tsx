@@ -39,7 +39,11 @@ export function PageImage({ pageNumber, uri, headers, isCompact }: PageImageProp
     }
     return (
         <View style={[styles.page, isCompact || !aspectRatio ? styles.compactPage : styles.fullPage(aspectRatio)]}>
-            {!aspectRatio && <Spinner />}
+            {!aspectRatio && (
+                <View aria-hidden>
+                    <Spinner />
+                </View>
+            )}
             <Image
                 source={source}
                 accessible
