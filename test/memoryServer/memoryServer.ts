@@ -142,7 +142,10 @@ export function createMemoryServer(getNow = () => new Date().toISOString()) {
             response =
                 result instanceof Refusal
                     ? result
-                    : buildVisibleCommit(workspace.getRevision(), result.changes, context);
+                    : {
+                          ...buildVisibleCommit(workspace.getRevision(), result.changes, context),
+                          warning: result.warning,
+                      };
             responsesByKey.set(key, response);
         }
         if (response instanceof Refusal) throw response;

@@ -5,6 +5,7 @@ import {
     checklistItemAddEdit,
     connectionCreateEdit,
     connectionList,
+    connectionsUpdateEdit,
     deviceCreateEdit,
     invoiceList,
     invoiceType,
@@ -190,6 +191,40 @@ test('an offline payment that no longer fits leaves a lasting notice, and later 
     expect(edit.summary).toContain('$300');
     expect(await studio.owner.getRecord(invoiceType, invoiceId)).toMatchObject({ paid: 10_000 });
     expect(await studio.owner.listRecords(shiftList)).toHaveLength(1);
+});
+
+test('a run that is only partly applied leaves a notice', async ({ studio, startDevice }) => {
+    const ports = ['output', 'output', 'input', 'input'].map((direction, index) => ({
+        id: randomUUID(),
+        label: `Port ${index}`,
+        direction,
+        signal: 'analog',
+    }));
+    const [output, otherOutput, ...inputs] = ports;
+    await studio.owner.sendEdit(deviceCreateEdit, {
+        id: randomUUID(),
+        roomId: await studio.createRoom(),
+        name: 'Bay',
+        kind: 'patchbay',
+        ports,
+    });
+    const device = await startDevice(studio.engineer, { clockErrorMs: -MINUTE_MS });
+    device.network = NETWORKS.offline;
+    await device.sync.submitEdit(connectionsUpdateEdit, {
+        cables: inputs.map(({ id }) => ({ fromPortId: output.id, toPortId: id })),
+    });
+    await studio.owner.sendEdit(connectionCreateEdit, {
+        id: randomUUID(),
+        fromPortId: otherOutput.id,
+        toPortId: inputs[0].id,
+    });
+
+    device.network = NETWORKS.online;
+    await device.sync.drainQueue();
+
+    expect(device.getQueueState().notices).toMatchObject([
+        { code: 'partly_applied', message: expect.stringContaining('1 input') },
+    ]);
 });
 
 test('an edit that meets 403 is discarded with a notice', async ({ studio, startDevice }) => {

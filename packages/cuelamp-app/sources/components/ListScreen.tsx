@@ -6,6 +6,7 @@ import { useAction } from '@/hooks/useAction';
 import { commonText } from '@/text/common';
 import { Button } from './Button';
 import { ContentColumn } from './ContentColumn';
+import { PauseWhileHidden } from './PauseWhileHidden';
 import { ScreenFrame, type ScreenProps } from './Screen';
 import { SectionHeading } from './Section';
 
@@ -82,32 +83,34 @@ export function ListScreen<Element extends { id: string }>({
 
     return (
         <ScreenFrame {...screenProps}>
-            <FlashList
-                data={entries}
-                renderItem={renderEntry}
-                keyExtractor={(entry) => entry.key}
-                getItemType={(entry) => entry.type}
-                tabIndex={0}
-                maintainVisibleContentPosition={{ disabled: true }}
-                keyboardShouldPersistTaps="handled"
-                automaticallyAdjustKeyboardInsets
-                // A failed automatic fetch is ignored: the button below retries and reports the error.
-                onEndReached={() => paging?.fetchNextPage().catch(() => undefined)}
-                ListHeaderComponent={header ? <ContentColumn style={styles.block}>{header}</ContentColumn> : null}
-                ListFooterComponent={
-                    <ContentColumn style={[styles.block, styles.footer]}>
-                        {entries.length === 0 && empty}
-                        {paging?.hasNextPage && (
-                            <Button
-                                variant="secondary"
-                                label={commonText.showMore}
-                                isBusy={isFetchingNextPage}
-                                onPress={fetchNextPage}
-                            />
-                        )}
-                    </ContentColumn>
-                }
-            />
+            <PauseWhileHidden>
+                <FlashList
+                    data={entries}
+                    renderItem={renderEntry}
+                    keyExtractor={(entry) => entry.key}
+                    getItemType={(entry) => entry.type}
+                    tabIndex={0}
+                    maintainVisibleContentPosition={{ disabled: true }}
+                    keyboardShouldPersistTaps="handled"
+                    automaticallyAdjustKeyboardInsets
+                    // A failed automatic fetch is ignored: the button below retries and reports the error.
+                    onEndReached={() => paging?.fetchNextPage().catch(() => undefined)}
+                    ListHeaderComponent={header ? <ContentColumn style={styles.block}>{header}</ContentColumn> : null}
+                    ListFooterComponent={
+                        <ContentColumn style={[styles.block, styles.footer]}>
+                            {entries.length === 0 && empty}
+                            {paging?.hasNextPage && (
+                                <Button
+                                    variant="secondary"
+                                    label={commonText.showMore}
+                                    isBusy={isFetchingNextPage}
+                                    onPress={fetchNextPage}
+                                />
+                            )}
+                        </ContentColumn>
+                    }
+                />
+            </PauseWhileHidden>
             {children}
         </ScreenFrame>
     );

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useAction } from '@/hooks/useAction';
+import { PARTLY_APPLIED_CODE } from '@/sync/editQueue';
 import { useQueueState } from '@/sync/useSyncState';
 import { useWorkspaceSync } from '@/sync/WorkspaceProvider';
 import { commonText } from '@/text/common';
@@ -18,7 +19,7 @@ export function NoticeBanner() {
         <View style={styles.banner}>
             <Callout
                 tone="amber"
-                title={syncText.noticeTitle(notice.edit.summary)}
+                title={syncText.noticeTitle(notice.edit.summary, notice.code === PARTLY_APPLIED_CODE)}
                 message={joinDetails(
                     notice.message,
                     otherNotices.length > 0 && syncText.moreNotices(otherNotices.length),

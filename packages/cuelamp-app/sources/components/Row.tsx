@@ -72,7 +72,13 @@ export function Row(props: RowProps) {
                     </AppText>
                 ) : null}
                 {figure ? (
-                    <AppText variant="mono" color={figureColor} align="right" style={styles.value}>
+                    <AppText
+                        variant="mono"
+                        color={figureColor}
+                        align="right"
+                        maxFontSizeMultiplier={1.4}
+                        style={styles.figure}
+                    >
                         {figure}
                     </AppText>
                 ) : null}
@@ -116,6 +122,7 @@ const styles = StyleSheet.create((theme) => ({
         borderColor: theme.colors.divider,
     }),
     texts: { flex: 1 },
+    figure: { flexShrink: 0 },
     value: { flexShrink: 0, maxWidth: '50%' },
     action: {
         flexDirection: 'row',

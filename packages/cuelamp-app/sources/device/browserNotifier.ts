@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@cuelamp/core';
-import { osName } from 'expo-device';
+import { getBrowserSystemName } from './browserSystem';
 import type { Notifier } from './notifier';
 import { createReminderList } from './reminderList';
 
@@ -10,7 +10,7 @@ const MAX_DELAY_MS = 30 * MINUTE_MS;
 
 /** Shows reminders while a tab is open. Returns undefined in phone browsers, where a page cannot create a notification. */
 export function createBrowserNotifier(): Notifier | undefined {
-    if (!('Notification' in window) || osName === 'Android' || osName === 'iOS') return undefined;
+    if (!('Notification' in window) || ['Android', 'iPhone', 'iPad'].includes(getBrowserSystemName())) return undefined;
     const { schedule, cancel, takeDueReminders } = createReminderList();
 
     setInterval(() => {

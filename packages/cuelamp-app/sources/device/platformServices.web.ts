@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { osName } from 'expo-device';
 import { delMany, getMany, keys, set } from 'idb-keyval';
 import { ConnectionError, readRefusal } from '@/sync/apiClient';
 import type { KeyValueStorage, TabCoordinator } from '@/sync/storage';
 import { createBrowserNotifier } from './browserNotifier';
+import { getBrowserSystemName } from './browserSystem';
 import type { DeviceServices, FileDownload } from './deviceServices';
 import { watchNetwork } from './network';
 
@@ -47,7 +47,7 @@ export function createPlatformServices(): DeviceServices {
         storage: AsyncStorage,
         cacheStorage: indexedDbStorage,
         defaultServerUrl: window.location.origin,
-        deviceName: osName ? `Browser on ${osName}` : 'Browser',
+        deviceName: `Browser on ${getBrowserSystemName()}`,
         watchNetwork,
         shareFile,
         notifier: createBrowserNotifier(),

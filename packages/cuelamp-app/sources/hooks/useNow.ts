@@ -17,6 +17,8 @@ export function useNow(intervalMs = MINUTE_MS, originMs = 0): string {
         return () => clearTimeout(timer);
     }, [clock, intervalMs, originMs, tickCount]);
 
+    useEffect(() => clock.watchOffset(incrementTickCount), [clock]);
+
     // Timers pause in the background.
     useEffect(() => {
         const subscription = AppState.addEventListener('change', incrementTickCount);

@@ -16,7 +16,9 @@ export interface PendingEdit {
     sequence: number;
 }
 
-/** A refused edit, kept until the user dismisses it. */
+export const PARTLY_APPLIED_CODE = 'partly_applied';
+
+/** A refused or partly applied edit, kept until the user dismisses it. */
 export interface Notice {
     edit: PendingEdit;
     code: string;

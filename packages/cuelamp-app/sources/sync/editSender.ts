@@ -1,6 +1,6 @@
 import { buildRequest, getEdit, HEADERS, Refusal, type Commit } from '@cuelamp/core';
 import { ConnectionError, type ApiClient } from './apiClient';
-import type { EditQueue, PendingEdit } from './editQueue';
+import { PARTLY_APPLIED_CODE, type EditQueue, type PendingEdit } from './editQueue';
 import type { TabCoordinator } from './storage';
 
 const INITIAL_RETRY_DELAY_MS = 500;
@@ -40,8 +40,10 @@ export function createEditSender({ api, workspaceId, queue, tabs, onAccepted }: 
 
     async function sendQueuedEdit(edit: PendingEdit): Promise<void> {
         try {
-            await onAccepted(await sendEdit(api, workspaceId, edit));
-            await queue.removeEdit(edit.id);
+            const commit = await sendEdit(api, workspaceId, edit);
+            await onAccepted(commit);
+            const notice = commit.warning ? { edit, code: PARTLY_APPLIED_CODE, message: commit.warning } : undefined;
+            await queue.removeEdit(edit.id, notice);
         } catch (error) {
             if (error instanceof Refusal && !RETRYABLE_STATUSES.includes(error.status)) {
                 await queue.removeEdit(edit.id, { edit, code: error.code, message: error.message });

@@ -9,6 +9,8 @@ export interface ServerClock {
     getDeviceTimeMs(): number;
     /** Updates the offset from a response that just arrived. `sentAtMs` is the device time of its request. */
     recordServerTime(serverTime: string, sentAtMs: number): void;
+    /** Calls `listener` when the offset changes. Returns the unsubscribe function. */
+    watchOffset(listener: () => void): () => void;
 }
 
 export async function loadServerClock(
@@ -16,6 +18,7 @@ export async function loadServerClock(
     getDeviceTimeMs = () => Date.now(),
 ): Promise<ServerClock> {
     let offsetMs = (await readStoredValue<number>(storage, OFFSET_KEY)) ?? 0;
+    const listeners = new Set<() => void>();
     return {
         getDeviceTimeMs,
         getNow: () => toInstant(getDeviceTimeMs() + offsetMs),
@@ -27,6 +30,11 @@ export async function loadServerClock(
             if (offsetMs >= minimumOffsetMs && offsetMs <= maximumOffsetMs) return;
             offsetMs = minimumOffsetMs;
             writeStoredValue(storage, OFFSET_KEY, offsetMs).catch(console.warn);
+            for (const listener of listeners) listener();
+        },
+        watchOffset(listener) {
+            listeners.add(listener);
+            return () => void listeners.delete(listener);
         },
     };
 }

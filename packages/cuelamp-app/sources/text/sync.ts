@@ -9,6 +9,6 @@ export const syncText = {
     syncNow: 'Sync now',
     moreEdits: (count: number) => `And ${formatCount(count, 'more edit')}`,
     noticesTitle: 'Not saved',
-    noticeTitle: (summary: string) => `Not saved: ${summary}`,
+    noticeTitle: (summary: string, isPartial: boolean) => `${isPartial ? 'Partly saved' : 'Not saved'}: ${summary}`,
     moreNotices: (count: number) => `${count} more in Settings`,
 };

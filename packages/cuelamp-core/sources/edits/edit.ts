@@ -16,6 +16,8 @@ export interface Decision {
     changes: Change[];
     /** What the edit does, in the user's words. Shown in the sync queue, in notices and in history. */
     summary: string;
+    /** Set when part of the edit was left out. The app keeps it as a notice. */
+    warning?: string;
     /** Ids of unchanged records whose history also lists this edit. */
     historySubjectIds?: string[];
 }

@@ -73,7 +73,12 @@ export function assignSources(
     }
 
     const changes = assignments.filter(isLatest).flatMap((assignment) => buildChanges(graph, assignment, context));
-    const exception =
-        superseded.length > 0 ? `, except ${formatCount(superseded.length, 'input')} repatched later` : '';
-    return { changes, summary: summary + exception, historySubjectIds: listRepatchedRoomIds(changes) };
+    const decision = { changes, summary, historySubjectIds: listRepatchedRoomIds(changes) };
+    if (superseded.length === 0) return decision;
+    const keptInputs = formatCount(superseded.length, 'input');
+    return {
+        ...decision,
+        summary: `${summary}, except ${keptInputs} repatched later`,
+        warning: `Someone repatched ${keptInputs} after you did, so their change stands there.`,
+    };
 }

@@ -14,10 +14,13 @@ export interface VisibleChange {
 export interface Commit {
     revision: number;
     changes: VisibleChange[];
+    /** Only in the response to an edit that was partly applied. */
+    warning?: string;
 }
 
 export const commitSchema: z.ZodType<Commit> = z.object({
     revision: z.int(),
+    warning: z.string().optional(),
     changes: z.array(z.object({ collection: z.string(), id: z.string(), record: baseRecordSchema.loose().nullable() })),
 });
 

@@ -76,6 +76,7 @@ async function attemptEdit(database: Database, request: EditRequest, now: string
         revision: hasNewRevision ? access.revision + 1 : access.revision,
         changes: decision.changes,
         refusal: decision.refusal,
+        warning: decision.warning ?? null,
     };
     const row = {
         ...response,
@@ -160,5 +161,8 @@ export async function applyEdit(context: ServerContext, request: EditRequest): P
         throw new Refusal('idempotency_key_reused', 'This Idempotency-Key was already used for another kind of edit.');
     }
     if (response.refusal) throw toRefusal(response.refusal.status, response.refusal.body);
-    return buildVisibleCommit(response.revision, response.changes, editContext);
+    return {
+        ...buildVisibleCommit(response.revision, response.changes, editContext),
+        warning: response.warning ?? undefined,
+    };
 }

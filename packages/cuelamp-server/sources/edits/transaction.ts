@@ -58,6 +58,7 @@ async function lockWorkspace(
                 summary: decision.summary,
                 subjectIds: listHistorySubjectIds(decision),
                 refusal: null,
+                warning: null,
                 editedAt: now,
                 receivedAt: now,
             };

@@ -10,6 +10,7 @@ export interface EditLogRow {
     /** The workspace revision after the edit. Refusals and edits without changes do not increment it. */
     revision: number;
     summary: string;
+    warning: string | null;
     changes: Change[];
     subjectIds: string[];
     refusal: { status: number; body: ErrorBody } | null;

@@ -6,7 +6,7 @@ import { getRecordTable } from './recordTable';
 
 const REQUEST_SOURCE =
     buildRequestSource(`"workspaceId" uuid, "expectedRevision" bigint, "rowsByWrite" json, revision bigint,
-    "memberId" uuid, "idempotencyKey" uuid, name text, summary text, changes json, "subjectIds" uuid[], refusal json,
+    "memberId" uuid, "idempotencyKey" uuid, name text, summary text, warning text, changes json, "subjectIds" uuid[], refusal json,
     "editedAt" timestamptz, "receivedAt" timestamptz`);
 
 /** SQL text by the write keys that it serves. */
@@ -40,8 +40,8 @@ function compileStatement(writeKeys: string[]): string {
         ), new_revision as (
             update workspaces set revision = accepted.revision from accepted where id = accepted."workspaceId"
         ), log as (
-            insert into edit_log (workspace_id, revision, member_id, idempotency_key, name, summary, changes, subject_ids, refusal, edited_at, received_at)
-            select "workspaceId", revision, "memberId", "idempotencyKey", name, summary, changes, "subjectIds", refusal, "editedAt", "receivedAt" from accepted
+            insert into edit_log (workspace_id, revision, member_id, idempotency_key, name, summary, warning, changes, subject_ids, refusal, edited_at, received_at)
+            select "workspaceId", revision, "memberId", "idempotencyKey", name, summary, warning, changes, "subjectIds", refusal, "editedAt", "receivedAt" from accepted
         ) ${writeKeys.map((writeKey, index) => `, write_${index} as (${compileWrite(writeKey)})`).join('')}
         select batch_index from accepted`;
 }

@@ -1,3 +1,4 @@
+import { ScrollView } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { create } from 'zustand';
 import { AppText } from '../AppText';
@@ -27,16 +28,18 @@ export function DialogHost() {
     return (
         <WebModal label={dialog.title} placement="center" onRequestClose={() => closeDialog(dialog, false)}>
             <Stack gap="xl" style={styles.dialog}>
-                <Stack gap="sm">
-                    <AppText variant="title" align="center" role="heading">
-                        {dialog.title}
-                    </AppText>
-                    {dialog.message ? (
-                        <AppText color="secondary" align="center">
-                            {dialog.message}
+                <ScrollView>
+                    <Stack gap="sm">
+                        <AppText variant="title" align="center" role="heading">
+                            {dialog.title}
                         </AppText>
-                    ) : null}
-                </Stack>
+                        {dialog.message ? (
+                            <AppText color="secondary" align="center">
+                                {dialog.message}
+                            </AppText>
+                        ) : null}
+                    </Stack>
+                </ScrollView>
                 <Stack gap="sm">
                     <Button
                         variant={dialog.isDestructive ? 'destructive' : 'primary'}
@@ -60,6 +63,7 @@ const styles = StyleSheet.create((theme) => ({
     dialog: {
         width: '100%',
         maxWidth: 380,
+        maxHeight: '100%',
         padding: theme.space.xxl,
         borderRadius: theme.radius.sheet,
         backgroundColor: theme.colors.card,

@@ -24,7 +24,6 @@ import { patchText } from '@/text/patch';
 import { DeviceRow } from './DeviceRow';
 import { PortRow } from './PortRow';
 import { RoomSummary } from './RoomSummary';
-import { useHasBeenFocused } from './useHasBeenFocused';
 import { useOpenPort } from './useOpenPort';
 import { usePatch } from './usePatch';
 
@@ -99,11 +98,7 @@ function RoomPatch({ room }: { room: Room }) {
 export function PatchScreen({ roomId }: ScreenParams['Patch']) {
     const { activeRooms, reads } = usePatch();
     const canAddRoom = roomCreateEdit.isAllowed(useMembership());
-    const hasBeenFocused = useHasBeenFocused();
     const room = activeRooms.find(({ id }) => id === roomId) ?? activeRooms[0];
-
-    // A link to a device mounts this screen hidden below it, where the list has no height and would render every row.
-    if (!hasBeenFocused) return null;
     if (room) return <RoomPatch room={room} />;
     return (
         <Screen title={patchText.title}>

@@ -27,7 +27,7 @@ export interface Identity {
     userId: string;
 }
 
-export type StoredResponse = Pick<EditLogRow, 'name' | 'revision' | 'changes' | 'refusal'>;
+export type StoredResponse = Pick<EditLogRow, 'name' | 'revision' | 'changes' | 'refusal' | 'warning'>;
 
 export interface WorkspaceAccess extends Identity {
     readContext: ReadContext;
@@ -44,7 +44,8 @@ type MembershipColumns = Actor &
 const WORKSPACE_ACCESS_QUERY = `
     select batch_index, token.id as token_id, token.user_id, token.last_used_at,
         member.id as member_id, member.role, member.permissions, workspace.revision, profile.timezone, profile.week_start,
-        (select json_build_object('name', name, 'revision', revision, 'changes', changes, 'refusal', refusal) from edit_log
+        (select json_build_object('name', name, 'revision', revision, 'changes', changes, 'refusal', refusal, 'warning', warning)
+            from edit_log
             where workspace_id = "workspaceId" and member_id = member.id and idempotency_key = "idempotencyKey") as stored_response
     from ${buildRequestSource('"tokenHash" text, "expiryCutoff" timestamptz, "workspaceId" uuid, "idempotencyKey" uuid')}
     join auth_tokens token on token.token_hash = "tokenHash" and token.last_used_at > "expiryCutoff"

@@ -17,7 +17,9 @@ export function renderInvoiceMail(kind: InvoiceMail['kind'], invoice: Invoice, s
     const isReminder = kind === 'reminder';
     return {
         subject: isReminder ? `Reminder: invoice ${reference}` : `Invoice ${reference}`,
+        senderName: studioName,
         ...renderMail({
+            senderName: studioName,
             heading: `${formatAmount(getInvoiceBalance(invoice))} due`,
             paragraphs: [
                 `Hello ${toSingleLine(invoice.clientName)},`,

@@ -1,4 +1,11 @@
-import { memberContactEndpoint, membershipListEndpoint, workspaceDeleteEndpoint } from '@cuelamp/core';
+import {
+    getRecord,
+    memberContactEndpoint,
+    memberType,
+    membershipListEndpoint,
+    workspaceDeleteEndpoint,
+} from '@cuelamp/core';
+import { readWorkspace } from '../../storage/recordRead';
 import type { Domain } from '../domain';
 import { TEAM_EDIT_EFFECTS } from './editEffects';
 import { registerInvitationEndpoints } from './invitationEndpoints';
@@ -16,9 +23,10 @@ export const teamDomain: Domain = {
             nextCursor: null,
         }));
 
-        router.addWorkspaceEndpoint(memberContactEndpoint, async ({ id }, { readContext }) => ({
-            email: await findMemberEmail(context.database, readContext.workspaceId, id),
-        }));
+        router.addWorkspaceEndpoint(memberContactEndpoint, async ({ id }, { readContext: { workspaceId } }) => {
+            const member = await readWorkspace(context.database, workspaceId, getRecord(memberType, id));
+            return { email: await findMemberEmail(context.database, workspaceId, member.id) };
+        });
 
         router.addWorkspaceEndpoint(workspaceDeleteEndpoint, async (_input, { readContext }) => {
             await deleteWorkspace(context, readContext);

@@ -2,6 +2,8 @@ import escapeHtml from 'escape-html';
 
 /** Plain text throughout: `renderMail` escapes every value. */
 interface MailContent {
+    /** Replaces the wordmark, for mail that a studio sends to its clients. */
+    senderName?: string;
     heading: string;
     paragraphs: string[];
     action?: { label: string; url: string };
@@ -9,6 +11,7 @@ interface MailContent {
 }
 
 const FONT_STACK = "'IBM Plex Sans',-apple-system,'Segoe UI',Helvetica,Arial,sans-serif";
+const WORDMARK_HTML = '<span style="color:#F0392B">&#9679;</span> Cuelamp';
 
 function renderParagraph(text: string, style: string): string {
     return `<p style="margin:16px 0 0;white-space:pre-line;overflow-wrap:anywhere;${style}">${escapeHtml(text)}</p>`;
@@ -20,7 +23,10 @@ function renderButton({ label, url }: { label: string; url: string }): string {
     return `<p style="margin:24px 0 8px"><a href="${escapeHtml(url)}" style="${style}">${escapeHtml(label)}</a></p>`;
 }
 
-export function renderMail({ heading, paragraphs, action, footnote }: MailContent): { text: string; html: string } {
+export function renderMail({ senderName, heading, paragraphs, action, footnote }: MailContent): {
+    text: string;
+    html: string;
+} {
     const text = [heading, ...paragraphs, action && `${action.label}: ${action.url}`, footnote]
         .filter(Boolean)
         .join('\n\n');
@@ -29,7 +35,7 @@ export function renderMail({ heading, paragraphs, action, footnote }: MailConten
 <head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"></head>
 <body style="margin:0;padding:32px 16px;background:#F2F2F7;color:#111114;font-family:${FONT_STACK}">
 <div style="max-width:520px;margin:0 auto">
-<p style="margin:0 0 16px 4px;font-size:20px;font-weight:700"><span style="color:#F0392B">&#9679;</span> Cuelamp</p>
+<p style="margin:0 0 16px 4px;font-size:20px;font-weight:700">${senderName ? escapeHtml(senderName) : WORDMARK_HTML}</p>
 <div style="padding:28px;border-radius:14px;background:#FFFFFF">
 <h1 style="margin:0;font-size:24px;line-height:30px">${escapeHtml(heading)}</h1>
 ${paragraphs.map((paragraph) => renderParagraph(paragraph, 'font-size:17px;line-height:24px')).join('\n')}

@@ -8,6 +8,8 @@ export interface MailMessage {
     subject: string;
     text: string;
     html: string;
+    /** Replaces the display name of MAIL_FROM. */
+    senderName?: string;
     replyTo?: string;
     attachments?: { filename: string; content: Buffer; contentType: string }[];
 }
@@ -24,10 +26,12 @@ export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
     }
     if (!isLoopbackUrl(SMTP_URL)) url.searchParams.set('requireTLS', 'true');
     const transport = createTransport(url.href);
+    const senderAddress = /<(.+)>/.exec(MAIL_FROM)?.[1] ?? MAIL_FROM;
 
     return {
-        async sendMail(message) {
-            const { rejected } = await transport.sendMail({ ...message, from: MAIL_FROM });
+        async sendMail({ senderName, ...message }) {
+            const from = senderName ? { name: senderName, address: senderAddress } : MAIL_FROM;
+            const { rejected } = await transport.sendMail({ ...message, from });
             if (rejected.length > 0) throw new Error(`The SMTP server rejected ${rejected.length} recipient(s)`);
         },
     };

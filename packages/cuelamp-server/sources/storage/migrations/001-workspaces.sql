@@ -41,6 +41,7 @@ create table edit_log (
     name text not null,
     revision bigint not null,
     summary text not null,
+    warning text,
     changes json not null,
     subject_ids uuid[] not null,
     refusal json,
