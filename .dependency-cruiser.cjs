@@ -14,7 +14,7 @@ module.exports = {
         forbidImports('packages-do-not-import-tooling', '^packages/', { path: '^(dev|test|bench)/' }),
         forbidImports('no-runtime-cycles', '^packages/', {
             circular: true,
-            viaOnly: { dependencyTypesNot: ['type-only'] },
+            viaOnly: { dependencyTypesNot: ['type-only', 'dynamic-import'] },
         }),
     ],
     options: {

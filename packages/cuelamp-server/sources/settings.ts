@@ -20,7 +20,7 @@ const environmentSchema = z.object({
     PUBLIC_URL: originSchema,
     SECRET_KEY: requiredTextSchema.min(32, 'must have at least 32 characters'),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an address like smtps://user:password@mail.example.com' }),
-    MAIL_FROM: requiredTextSchema.includes('@', 'must contain an email address'),
+    MAIL_FROM: requiredTextSchema.includes('@', { error: 'must contain an email address' }),
     HOST: z.string().default('127.0.0.1'),
     PORT: portSchema.default(4400),
     FILES_DIR: z.string().default('files'),

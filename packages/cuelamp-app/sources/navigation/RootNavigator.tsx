@@ -6,6 +6,7 @@ import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { WorkspacePickerScreen } from '@/screens/auth/WorkspacePickerScreen';
 import { selectMembership } from '@/auth/authSession';
 import { WorkspaceProvider } from '@/sync/WorkspaceProvider';
+import { loadDeferredComponents } from './deferComponent';
 import { linking } from './linking';
 import { MAIN_ROUTE, navigationRef } from './navigate';
 import { SCREENS } from './screenRegistry';
@@ -36,6 +37,7 @@ export function RootNavigator() {
             ref={navigationRef}
             linking={linking}
             theme={navigationTheme}
+            onReady={loadDeferredComponents}
             documentTitle={{ enabled: false }}
         >
             <RootStack.Navigator screenOptions={{ headerShown: false }}>

@@ -1,8 +1,6 @@
 import type { AppArea } from '@/navigation/appArea';
+import { deferComponent } from '@/navigation/deferComponent';
 import { accountText } from '@/text/account';
-import { AccountScreen } from './AccountScreen';
-import { DeleteAccountScreen } from './DeleteAccountScreen';
-import { SignedInDevicesScreen } from './SignedInDevicesScreen';
 
 declare module '@/navigation/appArea' {
     interface ScreenParams {
@@ -17,10 +15,10 @@ export const accountArea: AppArea = {
         Account: {
             path: 'account',
             tab: 'More',
-            Component: AccountScreen,
+            Component: deferComponent('AccountScreen'),
             menu: { section: 'you', title: accountText.title, icon: 'person-circle-outline', color: 'blue' },
         },
-        SignedInDevices: { path: 'account/devices', tab: 'More', Component: SignedInDevicesScreen },
-        DeleteAccount: { path: 'account/delete', tab: 'More', Component: DeleteAccountScreen },
+        SignedInDevices: { path: 'account/devices', tab: 'More', Component: deferComponent('SignedInDevicesScreen') },
+        DeleteAccount: { path: 'account/delete', tab: 'More', Component: deferComponent('DeleteAccountScreen') },
     },
 };

@@ -1,10 +1,6 @@
 import { AUTH_SCREEN_PATHS } from '@cuelamp/core';
 import type { AppArea } from '@/navigation/appArea';
-import { ForgotPasswordScreen } from './ForgotPasswordScreen';
-import { JoinScreen } from './JoinScreen';
-import { ResetPasswordScreen } from './ResetPasswordScreen';
-import { ServerAddressScreen } from './ServerAddressScreen';
-import { SingleSignOnScreen } from './SingleSignOnScreen';
+import { deferComponent } from '@/navigation/deferComponent';
 
 declare module '@/navigation/appArea' {
     interface ScreenParams {
@@ -18,10 +14,10 @@ declare module '@/navigation/appArea' {
 
 export const authArea: AppArea = {
     screens: {
-        Join: { path: AUTH_SCREEN_PATHS.join, Component: JoinScreen },
-        ForgotPassword: { path: 'forgot-password', Component: ForgotPasswordScreen },
-        ResetPassword: { path: AUTH_SCREEN_PATHS.resetPassword, Component: ResetPasswordScreen },
-        SingleSignOn: { path: AUTH_SCREEN_PATHS.singleSignOn, Component: SingleSignOnScreen },
-        ServerAddress: { path: 'server', Component: ServerAddressScreen },
+        Join: { path: AUTH_SCREEN_PATHS.join, Component: deferComponent('JoinScreen') },
+        ForgotPassword: { path: 'forgot-password', Component: deferComponent('ForgotPasswordScreen') },
+        ResetPassword: { path: AUTH_SCREEN_PATHS.resetPassword, Component: deferComponent('ResetPasswordScreen') },
+        SingleSignOn: { path: AUTH_SCREEN_PATHS.singleSignOn, Component: deferComponent('SingleSignOnScreen') },
+        ServerAddress: { path: 'server', Component: deferComponent('ServerAddressScreen') },
     },
 };

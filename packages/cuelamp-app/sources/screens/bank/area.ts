@@ -1,11 +1,8 @@
 import { canManageIntegrations, canReadBankTransactions, canViewReports } from '@cuelamp/core';
 import type { AppArea } from '@/navigation/appArea';
+import { deferComponent } from '@/navigation/deferComponent';
 import { bankText } from '@/text/bank';
 import { reportsText } from '@/text/reports';
-import { ReportsScreen } from '../reports/ReportsScreen';
-import { BankConnectScreen } from './BankConnectScreen';
-import { BankTransactionsScreen } from './BankTransactionsScreen';
-import { IntegrationsScreen } from './IntegrationsScreen';
 
 declare module '@/navigation/appArea' {
     interface ScreenParams {
@@ -22,27 +19,27 @@ export const bankArea: AppArea = {
         Reports: {
             path: 'reports',
             tab: 'More',
-            Component: ReportsScreen,
+            Component: deferComponent('ReportsScreen'),
             isAllowed: canViewReports,
             menu: { section: 'books', title: reportsText.menuTitle, icon: 'bar-chart-outline', color: 'green' },
         },
         Integrations: {
             path: 'integrations',
             tab: 'More',
-            Component: IntegrationsScreen,
+            Component: deferComponent('IntegrationsScreen'),
             isAllowed: canManageIntegrations,
             menu: { section: 'books', title: bankText.title, icon: 'business-outline', color: 'blue' },
         },
         BankConnect: {
             path: 'integrations/connect',
             tab: 'More',
-            Component: BankConnectScreen,
+            Component: deferComponent('BankConnectScreen'),
             isAllowed: canManageIntegrations,
         },
         BankTransactions: {
             path: 'bank-transactions',
             tab: 'More',
-            Component: BankTransactionsScreen,
+            Component: deferComponent('BankTransactionsScreen'),
             isAllowed: canReadBankTransactions,
         },
     },

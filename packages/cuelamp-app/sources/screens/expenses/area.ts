@@ -1,12 +1,9 @@
 import { canEditExpenses, canReadExpenses, expenseList } from '@cuelamp/core';
 import type { AppArea } from '@/navigation/appArea';
+import { deferComponent } from '@/navigation/deferComponent';
 import { useRecords } from '@/sync/useRecords';
 import { expensesText } from '@/text/expenses';
 import { receiptsText } from '@/text/receipts';
-import { ReceiptScreen } from '../receipts/ReceiptScreen';
-import { ReceiptsScreen } from '../receipts/ReceiptsScreen';
-import { ExpenseScreen } from './ExpenseScreen';
-import { ExpensesScreen } from './ExpensesScreen';
 
 declare module '@/navigation/appArea' {
     interface ScreenParams {
@@ -29,18 +26,28 @@ export const expensesArea: AppArea = {
         Receipts: {
             path: 'receipts',
             tab: 'More',
-            Component: ReceiptsScreen,
+            Component: deferComponent('ReceiptsScreen'),
             isAllowed: canEditExpenses,
             menu: { section: 'books', title: receiptsText.title, icon: 'receipt-outline', color: 'amber' },
         },
-        Receipt: { path: 'receipts/:id', tab: 'More', Component: ReceiptScreen, isAllowed: canEditExpenses },
+        Receipt: {
+            path: 'receipts/:id',
+            tab: 'More',
+            Component: deferComponent('ReceiptScreen'),
+            isAllowed: canEditExpenses,
+        },
         Expenses: {
             path: 'expenses',
             tab: 'More',
-            Component: ExpensesScreen,
+            Component: deferComponent('ExpensesScreen'),
             isAllowed: canReadExpenses,
             menu: { section: 'books', title: expensesText.title, icon: 'wallet-outline', color: 'violet' },
         },
-        Expense: { path: 'expenses/:id', tab: 'More', Component: ExpenseScreen, isAllowed: canReadExpenses },
+        Expense: {
+            path: 'expenses/:id',
+            tab: 'More',
+            Component: deferComponent('ExpenseScreen'),
+            isAllowed: canReadExpenses,
+        },
     },
 };

@@ -1,17 +1,9 @@
 import { canManageInvoices, canReadInvoices, canViewMoneyTotals, requireAnyPermission } from '@cuelamp/core';
 import type { AppArea } from '@/navigation/appArea';
+import { deferComponent } from '@/navigation/deferComponent';
 import { dashboardText } from '@/text/dashboard';
 import { moneyText } from '@/text/money';
-import { DashboardBookingsScreen } from '../dashboard/DashboardBookingsScreen';
-import { DashboardScreen } from '../dashboard/DashboardScreen';
-import { BookingBillingScreen } from './BookingBillingScreen';
-import { InvoiceCreateScreen } from './InvoiceCreateScreen';
-import { InvoiceEditScreen } from './InvoiceEditScreen';
-import { InvoiceScreen } from './InvoiceScreen';
-import { MoneyScreen } from './MoneyScreen';
 import { OpenInvoiceCache } from './openInvoices';
-import { PaymentsScreen } from './PaymentsScreen';
-import { UnbilledBookingsScreen } from './UnbilledBookingsScreen';
 
 declare module '@/navigation/appArea' {
     interface ScreenParams {
@@ -34,49 +26,59 @@ export const moneyArea: AppArea = {
         Dashboard: {
             path: 'dashboard',
             tab: 'More',
-            Component: DashboardScreen,
+            Component: deferComponent('DashboardScreen'),
             isAllowed: canViewDashboard,
             menu: { section: 'books', title: dashboardText.title, icon: 'speedometer-outline', color: 'blue' },
         },
         DashboardBookings: {
             path: 'dashboard/bookings',
             tab: 'More',
-            Component: DashboardBookingsScreen,
+            Component: deferComponent('DashboardBookingsScreen'),
             isAllowed: canViewDashboard,
         },
         Money: {
             path: 'money',
             tab: 'More',
-            Component: MoneyScreen,
+            Component: deferComponent('MoneyScreen'),
             isAllowed: canReadInvoices,
             menu: { section: 'books', title: moneyText.title, icon: 'cash-outline', color: 'green' },
         },
-        Invoice: { path: 'invoices/:id', tab: 'More', Component: InvoiceScreen, isAllowed: canReadInvoices },
+        Invoice: {
+            path: 'invoices/:id',
+            tab: 'More',
+            Component: deferComponent('InvoiceScreen'),
+            isAllowed: canReadInvoices,
+        },
         InvoiceCreate: {
             path: 'bookings/:bookingId/new-invoice',
             tab: 'More',
-            Component: InvoiceCreateScreen,
+            Component: deferComponent('InvoiceCreateScreen'),
             isAllowed: canManageInvoices,
         },
         InvoiceEdit: {
             path: 'invoices/:id/edit',
             tab: 'More',
-            Component: InvoiceEditScreen,
+            Component: deferComponent('InvoiceEditScreen'),
             isAllowed: canManageInvoices,
         },
         UnbilledBookings: {
             path: 'money/unbilled',
             tab: 'More',
-            Component: UnbilledBookingsScreen,
+            Component: deferComponent('UnbilledBookingsScreen'),
             isAllowed: canManageInvoices,
         },
         BookingBilling: {
             path: 'bookings/:bookingId/billing',
             tab: 'More',
-            Component: BookingBillingScreen,
+            Component: deferComponent('BookingBillingScreen'),
             isAllowed: canReadInvoices,
         },
-        Payments: { path: 'payments', tab: 'More', Component: PaymentsScreen, isAllowed: canViewMoneyTotals },
+        Payments: {
+            path: 'payments',
+            tab: 'More',
+            Component: deferComponent('PaymentsScreen'),
+            isAllowed: canViewMoneyTotals,
+        },
     },
     Background: OpenInvoiceCache,
 };

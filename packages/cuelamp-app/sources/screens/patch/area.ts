@@ -1,16 +1,7 @@
 import { canEditPatch } from '@cuelamp/core';
 import type { AppArea } from '@/navigation/appArea';
-import { DeviceAddScreen } from './DeviceAddScreen';
-import { DeviceScreen } from './DeviceScreen';
+import { deferComponent } from '@/navigation/deferComponent';
 import { PatchBackground } from './PatchBackground';
-import { PatchChangesScreen } from './PatchChangesScreen';
-import { PatchScreen } from './PatchScreen';
-import { PortPairScreen } from './PortPairScreen';
-import { PortScreen } from './PortScreen';
-import { RunScreen } from './RunScreen';
-import { SavedPatchesScreen } from './SavedPatchesScreen';
-import { SavedPatchScreen } from './SavedPatchScreen';
-import { SignalPathScreen } from './SignalPathScreen';
 
 declare module '@/navigation/appArea' {
     interface ScreenParams {
@@ -31,16 +22,31 @@ const tab = 'Patch';
 
 export const patchArea: AppArea = {
     screens: {
-        Patch: { path: 'patch', tab, Component: PatchScreen },
-        PatchChanges: { path: 'patch/rooms/:roomId/changes', tab, Component: PatchChangesScreen },
-        DeviceAdd: { path: 'patch/rooms/:roomId/add', tab, Component: DeviceAddScreen, isAllowed: canEditPatch },
-        Device: { path: 'patch/devices/:id', tab, Component: DeviceScreen },
-        PortRun: { path: 'patch/devices/:deviceId/run', tab, Component: RunScreen, isAllowed: canEditPatch },
-        Port: { path: 'patch/ports/:id', tab, Component: PortScreen, isAllowed: canEditPatch },
-        PortPair: { path: 'patch/ports/:id/pair', tab, Component: PortPairScreen, isAllowed: canEditPatch },
-        SignalPath: { path: 'patch/ports/:portId/path', tab, Component: SignalPathScreen },
-        SavedPatches: { path: 'patch/rooms/:roomId/saved', tab, Component: SavedPatchesScreen },
-        SavedPatch: { path: 'patch/saved/:id', tab, Component: SavedPatchScreen },
+        Patch: { path: 'patch', tab, Component: deferComponent('PatchScreen') },
+        PatchChanges: { path: 'patch/rooms/:roomId/changes', tab, Component: deferComponent('PatchChangesScreen') },
+        DeviceAdd: {
+            path: 'patch/rooms/:roomId/add',
+            tab,
+            Component: deferComponent('DeviceAddScreen'),
+            isAllowed: canEditPatch,
+        },
+        Device: { path: 'patch/devices/:id', tab, Component: deferComponent('DeviceScreen') },
+        PortRun: {
+            path: 'patch/devices/:deviceId/run',
+            tab,
+            Component: deferComponent('RunScreen'),
+            isAllowed: canEditPatch,
+        },
+        Port: { path: 'patch/ports/:id', tab, Component: deferComponent('PortScreen'), isAllowed: canEditPatch },
+        PortPair: {
+            path: 'patch/ports/:id/pair',
+            tab,
+            Component: deferComponent('PortPairScreen'),
+            isAllowed: canEditPatch,
+        },
+        SignalPath: { path: 'patch/ports/:portId/path', tab, Component: deferComponent('SignalPathScreen') },
+        SavedPatches: { path: 'patch/rooms/:roomId/saved', tab, Component: deferComponent('SavedPatchesScreen') },
+        SavedPatch: { path: 'patch/saved/:id', tab, Component: deferComponent('SavedPatchScreen') },
     },
     Background: PatchBackground,
 };

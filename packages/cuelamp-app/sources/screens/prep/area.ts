@@ -1,9 +1,7 @@
 import { checklistTemplateSaveEdit } from '@cuelamp/core';
 import type { AppArea } from '@/navigation/appArea';
-import { ChecklistScreen } from './ChecklistScreen';
+import { deferComponent } from '@/navigation/deferComponent';
 import { PrepPrefetch } from './PrepPrefetch';
-import { PrepScreen } from './PrepScreen';
-import { TemplatesScreen } from './TemplatesScreen';
 
 declare module '@/navigation/appArea' {
     interface ScreenParams {
@@ -15,12 +13,12 @@ declare module '@/navigation/appArea' {
 
 export const prepArea: AppArea = {
     screens: {
-        Prep: { path: 'prep', tab: 'Prep', Component: PrepScreen },
-        Checklist: { path: 'prep/sessions/:sessionId', tab: 'Prep', Component: ChecklistScreen },
+        Prep: { path: 'prep', tab: 'Prep', Component: deferComponent('PrepScreen') },
+        Checklist: { path: 'prep/sessions/:sessionId', tab: 'Prep', Component: deferComponent('ChecklistScreen') },
         ChecklistTemplates: {
             path: 'prep/templates',
             tab: 'Prep',
-            Component: TemplatesScreen,
+            Component: deferComponent('TemplatesScreen'),
             isAllowed: checklistTemplateSaveEdit.isAllowed,
         },
     },

@@ -1,13 +1,9 @@
 import { canEditSchedule, roomCreateEdit } from '@cuelamp/core';
 import type { AppArea } from '@/navigation/appArea';
+import { deferComponent } from '@/navigation/deferComponent';
 import { clientsText } from '@/text/clients';
 import { roomsText } from '@/text/rooms';
-import { ClientScreen } from '../clients/ClientScreen';
-import { ClientsScreen } from '../clients/ClientsScreen';
-import { RoomsScreen } from '../rooms/RoomsScreen';
-import { NewBookingScreen } from './booking/NewBookingScreen';
 import { SchedulePrefetch } from './SchedulePrefetch';
-import { ScheduleScreen } from './ScheduleScreen';
 
 declare module '@/navigation/appArea' {
     interface ScreenParams {
@@ -21,20 +17,30 @@ declare module '@/navigation/appArea' {
 
 export const scheduleArea: AppArea = {
     screens: {
-        Schedule: { path: 'schedule', tab: 'Schedule', Component: ScheduleScreen },
-        NewBooking: { path: 'bookings/new', tab: 'Schedule', Component: NewBookingScreen, isAllowed: canEditSchedule },
+        Schedule: { path: 'schedule', tab: 'Schedule', Component: deferComponent('ScheduleScreen') },
+        NewBooking: {
+            path: 'bookings/new',
+            tab: 'Schedule',
+            Component: deferComponent('NewBookingScreen'),
+            isAllowed: canEditSchedule,
+        },
         Clients: {
             path: 'clients',
             tab: 'More',
-            Component: ClientsScreen,
+            Component: deferComponent('ClientsScreen'),
             isAllowed: canEditSchedule,
             menu: { section: 'studio', title: clientsText.title, icon: 'musical-notes-outline', color: 'violet' },
         },
-        Client: { path: 'clients/:id', tab: 'More', Component: ClientScreen, isAllowed: canEditSchedule },
+        Client: {
+            path: 'clients/:id',
+            tab: 'More',
+            Component: deferComponent('ClientScreen'),
+            isAllowed: canEditSchedule,
+        },
         Rooms: {
             path: 'rooms',
             tab: 'More',
-            Component: RoomsScreen,
+            Component: deferComponent('RoomsScreen'),
             isAllowed: roomCreateEdit.isAllowed,
             menu: { section: 'studio', title: roomsText.title, icon: 'mic-outline', color: 'blue' },
         },

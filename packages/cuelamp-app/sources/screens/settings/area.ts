@@ -1,8 +1,7 @@
 import { ShiftTracking } from '@/lockScreen/ShiftTracking';
 import type { AppArea } from '@/navigation/appArea';
+import { deferComponent } from '@/navigation/deferComponent';
 import { settingsText } from '@/text/settings';
-import { PrivacyScreen } from './PrivacyScreen';
-import { SettingsScreen } from './SettingsScreen';
 
 declare module '@/navigation/appArea' {
     interface ScreenParams {
@@ -16,10 +15,10 @@ export const settingsArea: AppArea = {
         Settings: {
             path: 'settings',
             tab: 'More',
-            Component: SettingsScreen,
+            Component: deferComponent('SettingsScreen'),
             menu: { section: 'you', title: settingsText.title, icon: 'settings-outline', color: 'secondary' },
         },
-        Privacy: { path: 'settings/privacy', tab: 'More', Component: PrivacyScreen },
+        Privacy: { path: 'settings/privacy', tab: 'More', Component: deferComponent('PrivacyScreen') },
     },
     Background: ShiftTracking,
 };

@@ -1,10 +1,7 @@
 import { isOwner, isOwnerOrManager } from '@cuelamp/core';
 import type { AppArea } from '@/navigation/appArea';
+import { deferComponent } from '@/navigation/deferComponent';
 import { teamText } from '@/text/team';
-import { MemberScreen } from './MemberScreen';
-import { PermissionsScreen } from './PermissionsScreen';
-import { StudioDetailsScreen } from './StudioDetailsScreen';
-import { TeamScreen } from './TeamScreen';
 
 declare module '@/navigation/appArea' {
     interface ScreenParams {
@@ -20,22 +17,27 @@ export const teamArea: AppArea = {
         Team: {
             path: 'team',
             tab: 'More',
-            Component: TeamScreen,
+            Component: deferComponent('TeamScreen'),
             isAllowed: isOwnerOrManager,
             menu: { section: 'people', title: teamText.title, icon: 'people-outline', color: 'blue' },
         },
-        TeamMember: { path: 'team/:id', tab: 'More', Component: MemberScreen, isAllowed: isOwnerOrManager },
+        TeamMember: {
+            path: 'team/:id',
+            tab: 'More',
+            Component: deferComponent('MemberScreen'),
+            isAllowed: isOwnerOrManager,
+        },
         Permissions: {
             path: 'permissions',
             tab: 'More',
-            Component: PermissionsScreen,
+            Component: deferComponent('PermissionsScreen'),
             isAllowed: isOwner,
             menu: { section: 'people', title: teamText.permissionGrid.title, icon: 'key-outline', color: 'amber' },
         },
         StudioDetails: {
             path: 'studio',
             tab: 'More',
-            Component: StudioDetailsScreen,
+            Component: deferComponent('StudioDetailsScreen'),
             isAllowed: isOwner,
             menu: { section: 'studio', title: teamText.studio.title, icon: 'business-outline', color: 'secondary' },
         },

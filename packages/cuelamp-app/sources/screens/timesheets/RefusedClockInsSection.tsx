@@ -3,15 +3,17 @@ import { useState } from 'react';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { useNow } from '@/hooks/useNow';
+import { deferComponent } from '@/navigation/deferComponent';
 import { useRecords } from '@/sync/useRecords';
 import { useQueueState } from '@/sync/useSyncState';
 import { useMembership, useWorkspaceSync } from '@/sync/WorkspaceProvider';
 import { joinDetails } from '@/text/joinDetails';
 import { timesheetsText } from '@/text/timesheets';
 import { listRefusedClockIns, proposeCorrection, type RefusedClockIn } from './refusedClockIns';
-import { ShiftAddSheet } from './ShiftAddSheet';
-import { ShiftEditSheet } from './ShiftEditSheet';
 import { useShiftFormat } from './useShiftFormat';
+
+const ShiftAddSheet = deferComponent('ShiftAddSheet');
+const ShiftEditSheet = deferComponent('ShiftEditSheet');
 
 /** How many days before and after a refused clock-in are searched for the shift that it overlaps. */
 const SEARCH_RADIUS_DAYS = 3;

@@ -1,8 +1,7 @@
 import { isOwnerOrManager } from '@cuelamp/core';
 import type { AppArea } from '@/navigation/appArea';
+import { deferComponent } from '@/navigation/deferComponent';
 import { timesheetsText } from '@/text/timesheets';
-import { MemberTimesheetScreen } from './MemberTimesheetScreen';
-import { TimesheetsScreen } from './TimesheetsScreen';
 
 declare module '@/navigation/appArea' {
     interface ScreenParams {
@@ -17,13 +16,13 @@ export const timesheetsArea: AppArea = {
         Timesheets: {
             path: 'timesheets',
             tab: 'More',
-            Component: TimesheetsScreen,
+            Component: deferComponent('TimesheetsScreen'),
             menu: { section: 'people', title: timesheetsText.title, icon: 'time-outline', color: 'blue' },
         },
         MemberTimesheet: {
             path: 'timesheets/:memberId',
             tab: 'More',
-            Component: MemberTimesheetScreen,
+            Component: deferComponent('MemberTimesheetScreen'),
             isAllowed: isOwnerOrManager,
         },
     },

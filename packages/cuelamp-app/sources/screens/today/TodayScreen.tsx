@@ -7,6 +7,7 @@ import { Stack } from '@/components/Stack';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useNow } from '@/hooks/useNow';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
+import { deferComponent } from '@/navigation/deferComponent';
 import { useMembership } from '@/sync/WorkspaceProvider';
 import { joinDetails } from '@/text/joinDetails';
 import { navigationText } from '@/text/navigation';
@@ -19,8 +20,10 @@ import { DueLaterSection } from './DueLaterSection';
 import { FirstStepsSection } from './FirstStepsSection';
 import { OnShiftSection } from './OnShiftSection';
 import { RoomsSection } from './RoomsSection';
-import { TodaySheet, type SheetTarget, type TodaySectionProps } from './TodaySheet';
+import type { SheetTarget, TodaySectionProps } from './TodaySheet';
 import { UpNextSection } from './UpNextSection';
+
+const TodaySheet = deferComponent('TodaySheet');
 
 type LayoutProps = TodaySectionProps & { isManager: boolean };
 
