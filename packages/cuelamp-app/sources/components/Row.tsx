@@ -56,7 +56,9 @@ export function Row(props: RowProps) {
             {leading ?? (icon && <Icon name={icon} color={iconColor ?? titleColor ?? 'secondary'} />)}
             <View style={styles.body(Boolean(subtitle), Boolean(action))}>
                 <View style={styles.texts}>
-                    <AppText color={titleColor}>{title}</AppText>
+                    <AppText color={titleColor} numberOfLines={hasChevron ? 3 : undefined}>
+                        {title}
+                    </AppText>
                     {subtitle ? (
                         <AppText variant="detail" color="secondary">
                             {subtitle}

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { EmptyState } from '@/components/EmptyState';
@@ -21,7 +22,14 @@ const Tabs = createBottomTabNavigator();
 const TabStack = createNativeStackNavigator();
 const WORKSPACE_SCREENS = Object.entries(SCREENS).filter(([, screen]) => screen.tab);
 
-function GuardedScreen({ screen, params }: { screen: ScreenDefinition; params: object | undefined }) {
+/** Memoized, because a navigator renders all of its mounted screens on every navigation. */
+const GuardedScreen = memo(function GuardedScreen({
+    screen,
+    params,
+}: {
+    screen: ScreenDefinition;
+    params: object | undefined;
+}) {
     const membership = useMembership();
     if (screen.isAllowed?.(membership) ?? true) return <screen.Component {...params} />;
     return (
@@ -29,7 +37,7 @@ function GuardedScreen({ screen, params }: { screen: ScreenDefinition; params: o
             <EmptyState icon="lock-closed-outline" {...commonText.noAccess} />
         </Screen>
     );
-}
+});
 
 /** Every tab can open every screen, so Back always returns to where the user came from. */
 function TabStackNavigator({ tab }: { tab: TabName }) {

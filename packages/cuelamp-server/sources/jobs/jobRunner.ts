@@ -5,7 +5,8 @@ import type { ServerContext } from '../context';
 import { decryptText } from '../security/encryption';
 import { JOB_TIMEOUT_MS, type Job } from './job';
 
-const JOB_CONCURRENCY = 4;
+/** Jobs mostly wait for outside services, and a few slow ones must not delay mail. */
+const JOB_CONCURRENCY = 12;
 const UNLOCK_INTERVAL_MS = 30_000;
 
 /** A worker exits when it cannot record a job's result. By default that stops the whole runner. */
@@ -38,7 +39,8 @@ export async function startJobRunner(jobs: Job[], pool: pg.Pool, context: Server
         pgPool: pool,
         concurrency: JOB_CONCURRENCY,
         noHandleSignals: true,
-        preset: { plugins: [REPLACE_WORKER_PLUGIN] },
+        // Only with a batch delay set does stop() wait until the result of each job is recorded.
+        preset: { plugins: [REPLACE_WORKER_PLUGIN], worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
         taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(job, context)])),
         parsedCronItems: parseCronItems(
             jobs.flatMap(({ name, schedule, maxAttempts }) =>

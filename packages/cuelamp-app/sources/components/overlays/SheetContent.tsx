@@ -28,7 +28,7 @@ export function SheetContent({ title, subtitle, accessory, children, ...closePro
         <Stack gap="lg" style={styles.content}>
             <Inline style={styles.header}>
                 <View style={styles.titles}>
-                    <AppText variant="title" role="heading">
+                    <AppText variant="title" role="heading" numberOfLines={3}>
                         {title}
                     </AppText>
                     {subtitle ? (
