@@ -66,6 +66,8 @@ export function createRouter(app: FastifyInstance, { database, services, setting
         app.route({
             method: route.method,
             url,
+            // Only reads have responses that are worth compressing.
+            ...(route.method !== 'GET' && { compress: false }),
             schema: { ...buildRouteSchema(route, url, output), ...schema },
             handler: (request, reply) => handle({ request, reply }),
         });

@@ -71,15 +71,12 @@ async function attemptEdit(database: Database, request: EditRequest, now: string
 
     const decision = await runRule(database, request, editContext, access.revision + 1);
     const hasNewRevision = decision.changes.length > 0;
-    const response = {
+    const row = {
         name: edit.name,
         revision: hasNewRevision ? access.revision + 1 : access.revision,
         changes: decision.changes,
         refusal: decision.refusal,
         warning: decision.warning ?? null,
-    };
-    const row = {
-        ...response,
         workspaceId,
         idempotencyKey,
         memberId: editContext.actor.memberId,
@@ -88,7 +85,9 @@ async function attemptEdit(database: Database, request: EditRequest, now: string
         editedAt: editContext.editedAt,
         receivedAt: now,
     };
-    return (await writeEdit(database, row, access.revision)) ? { editContext, response, hasNewRevision } : undefined;
+    return (await writeEdit(database, row, access.revision))
+        ? { editContext, response: row, hasNewRevision }
+        : undefined;
 }
 
 async function applyWithoutLock(context: ServerContext, request: EditRequest): Promise<EditOutcome | undefined> {

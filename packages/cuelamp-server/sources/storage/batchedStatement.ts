@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import pg from 'pg';
 import { runPrepared, type Database } from './database';
 
@@ -12,9 +13,9 @@ interface BatchEntry {
 /** The entries that wait for the running execution of a statement, by database and SQL text. */
 const waitingEntries = new WeakMap<Database, Map<string, BatchEntry[]>>();
 
-/** Returns the FROM items that give a batched statement one row per request: `batch_index` and the typed `request`. */
+/** Returns the FROM items that give a batched statement one row per request: `batchIndex` and the typed `request`. */
 export function buildRequestSource(columnDefinitions: string): string {
-    return `list_json_elements($1) with ordinality as batch(request_json, batch_index), json_to_record(request_json) as request(${columnDefinitions})`;
+    return `list_json_elements($1) with ordinality as batch(request_json, "batchIndex"), json_to_record(request_json) as request(${columnDefinitions})`;
 }
 
 async function executeBatch(database: Database, text: string, entries: BatchEntry[]): Promise<void> {
@@ -36,9 +37,9 @@ async function executeBatch(database: Database, text: string, entries: BatchEntr
 }
 
 /**
- * Runs `text` for one request and returns that request's rows. An idle statement starts at once. Requests that arrive
- * while it runs share its next execution, and so one round trip and one commit.
- * `text` must select from `buildRequestSource` and return `batch_index`.
+ * Runs `text` for one request and returns that request's rows. Requests that arrive together, or while
+ * the statement runs, share one execution, and so one round trip and one commit.
+ * `text` must select from `buildRequestSource` and return `batchIndex`.
  */
 export function runBatched<Row extends object>(database: Database, text: string, request: object): Promise<Row[]> {
     const entriesByText = waitingEntries.get(database) ?? new Map<string, BatchEntry[]>();
@@ -46,7 +47,11 @@ export function runBatched<Row extends object>(database: Database, text: string,
 
     async function executeUntilEmpty(entries: BatchEntry[]): Promise<void> {
         entriesByText.set(text, entries);
-        while (entries.length > 0) await executeBatch(database, text, entries.splice(0, MAX_BATCH_SIZE));
+        while (entries.length > 0) {
+            // Lets the other requests of this event loop iteration join the batch.
+            await setImmediate();
+            await executeBatch(database, text, entries.splice(0, MAX_BATCH_SIZE));
+        }
         entriesByText.delete(text);
     }
 

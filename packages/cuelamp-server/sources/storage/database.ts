@@ -43,10 +43,10 @@ export function createPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
 /** Names of prepared statements, by SQL text. */
 const statementNames = new Map<string, string>();
 
-/** Runs `text` as a prepared statement, which skips planning. The set of distinct texts must be bounded. */
+/** Runs `text` as a prepared statement, which skips planning. Column names are not converted. The set of distinct texts must be bounded. */
 export async function runPrepared<Row>(database: Database, text: string, parameters: unknown[]): Promise<Row[]> {
     if (!statementNames.has(text)) statementNames.set(text, `statement_${statementNames.size}`);
-    return (await database.executeQuery<Row>(CompiledQuery.raw(text, parameters))).rows;
+    return (await database.withoutPlugins().executeQuery<Row>(CompiledQuery.raw(text, parameters))).rows;
 }
 
 async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {

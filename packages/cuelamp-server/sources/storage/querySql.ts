@@ -64,9 +64,9 @@ function compileFilter(
 
 /** Compiles one of core's queries, without its limit. */
 export function compileSelect(workspaceId: string, { recordType, query }: ReadRequest, bindValue: BindValue): string {
-    const { name, columnList } = getRecordTable(recordType);
+    const { name, selectList } = getRecordTable(recordType);
     const { field, direction } = query.orderBy ?? DEFAULT_ORDERING;
-    return `select ${columnList} from ${name}
+    return `select ${selectList} from ${name}
         where workspace_id = ${bindValue('workspace_id', workspaceId)} and ${compileFilter(recordType, query.where, bindValue)}
         order by "${getColumn(recordType, field)}" ${direction}, id ${direction}`;
 }

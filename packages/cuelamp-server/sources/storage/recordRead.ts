@@ -9,7 +9,9 @@ import { getRecordTable, loadColumnTypes } from './recordTable';
 async function readLimitedRecords(database: Database, workspaceId: string, read: ReadRequest): Promise<BaseRecord[]> {
     const parameters: unknown[] = [read.query.limit];
     const select = compileSelect(workspaceId, read, (_column, value) => `$${parameters.push(value)}`);
-    return (await database.executeQuery<BaseRecord>(CompiledQuery.raw(`${select} limit $1`, parameters))).rows;
+    return (
+        await database.withoutPlugins().executeQuery<BaseRecord>(CompiledQuery.raw(`${select} limit $1`, parameters))
+    ).rows;
 }
 
 async function readAllRecords(database: Database, workspaceId: string, read: ReadRequest): Promise<BaseRecord[]> {
@@ -24,7 +26,7 @@ async function readAllRecords(database: Database, workspaceId: string, read: Rea
     });
     return runBatched(
         database,
-        `select batch_index, found.* from ${buildRequestSource(columnDefinitions.join())}, lateral (${select}) found`,
+        `select "batchIndex", found.* from ${buildRequestSource(columnDefinitions.join())}, lateral (${select}) found`,
         request,
     );
 }

@@ -8,6 +8,8 @@ interface RecordTable {
     columns: Map<string, string>;
     /** All columns, quoted and comma-separated. */
     columnList: string;
+    /** Like `columnList`, with each column aliased to its field. */
+    selectList: string;
 }
 
 const tablesByType = new Map<RecordType, RecordTable>();
@@ -19,7 +21,8 @@ function toSnakeCase(field: string): string {
 function describeTable(recordType: RecordType): RecordTable {
     const columns = new Map(Object.keys(recordType.schema.shape).map((field) => [field, toSnakeCase(field)]));
     const columnList = [...columns.values()].map((column) => `"${column}"`).join(', ');
-    return { name: recordType.collection.replaceAll('-', '_'), columns, columnList };
+    const selectList = [...columns].map(([field, column]) => `"${column}" as "${field}"`).join(', ');
+    return { name: recordType.collection.replaceAll('-', '_'), columns, columnList, selectList };
 }
 
 /** Columns outside the record's schema are server-only: the record store neither reads nor writes them. */

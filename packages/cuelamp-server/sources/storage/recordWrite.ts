@@ -35,7 +35,7 @@ function compileWrite(writeKey: string): string {
 function compileStatement(writeKeys: string[]): string {
     // SKIP LOCKED keeps one locked workspace from delaying the others in its batch.
     return `with accepted as (
-            select candidate.* from (select distinct on ("workspaceId") batch_index, request.* from ${REQUEST_SOURCE}) candidate,
+            select candidate.* from (select distinct on ("workspaceId") "batchIndex", request.* from ${REQUEST_SOURCE}) candidate,
                 lateral (select from workspaces where id = candidate."workspaceId" and revision = candidate."expectedRevision" for no key update skip locked) workspace
         ), new_revision as (
             update workspaces set revision = accepted.revision from accepted where id = accepted."workspaceId"
@@ -43,7 +43,7 @@ function compileStatement(writeKeys: string[]): string {
             insert into edit_log (workspace_id, revision, member_id, idempotency_key, name, summary, warning, changes, subject_ids, refusal, edited_at, received_at)
             select "workspaceId", revision, "memberId", "idempotencyKey", name, summary, warning, changes, "subjectIds", refusal, "editedAt", "receivedAt" from accepted
         ) ${writeKeys.map((writeKey, index) => `, write_${index} as (${compileWrite(writeKey)})`).join('')}
-        select batch_index from accepted`;
+        select "batchIndex" from accepted`;
 }
 
 function getStatement(writeKeys: string[]): string {

@@ -42,11 +42,12 @@ type MembershipColumns = Actor &
     Pick<WorkspaceAccess, 'revision' | 'storedResponse'>;
 
 const WORKSPACE_ACCESS_QUERY = `
-    select batch_index, token.id as token_id, token.user_id, token.last_used_at,
-        member.id as member_id, member.role, member.permissions, workspace.revision, profile.timezone, profile.week_start,
+    select "batchIndex", token.id as "tokenId", token.user_id as "userId", token.last_used_at as "lastUsedAt",
+        member.id as "memberId", member.role, member.permissions,
+        workspace.revision, profile.timezone, profile.week_start as "weekStart",
         (select json_build_object('name', name, 'revision', revision, 'changes', changes, 'refusal', refusal, 'warning', warning)
             from edit_log
-            where workspace_id = "workspaceId" and member_id = member.id and idempotency_key = "idempotencyKey") as stored_response
+            where workspace_id = "workspaceId" and member_id = member.id and idempotency_key = "idempotencyKey") as "storedResponse"
     from ${buildRequestSource('"tokenHash" text, "expiryCutoff" timestamptz, "workspaceId" uuid, "idempotencyKey" uuid')}
     join auth_tokens token on token.token_hash = "tokenHash" and token.last_used_at > "expiryCutoff"
     left join members member on member.user_id = token.user_id and member.workspace_id = "workspaceId" and member.active
