@@ -4,13 +4,14 @@ import { createContext, use, useEffect, useEffectEvent, useMemo, useState, type 
 import { AppState } from 'react-native';
 import { createId } from '@/device/ids';
 import { useRuntime, type Runtime } from '@/runtime';
+import { openBackgroundSyncs } from './backgroundSyncs';
 import { openWorkspaceSync, type WorkspaceSync } from './workspaceSync';
 
 const WorkspaceContext = createContext<{ sync: WorkspaceSync; membership: Membership } | null>(null);
 
 async function startWorkspaceSync({ auth, clock, device }: Runtime, userId: string, membership: Membership) {
     const { storage, cacheStorage, tabs } = device;
-    const sync = await openWorkspaceSync({
+    const options = {
         api: auth.createApi(),
         clock,
         userId,
@@ -20,22 +21,36 @@ async function startWorkspaceSync({ auth, clock, device }: Runtime, userId: stri
         tabs,
         createId,
         onMembershipStale: auth.refreshMembershipsInBackground,
-    });
-    const appStateSubscription = AppState.addEventListener('change', (state) => state === 'active' && sync.resume());
+    };
+    const [sync, backgroundSyncs] = await Promise.all([
+        openWorkspaceSync(options),
+        openBackgroundSyncs(options, auth.store.getState().memberships),
+    ]);
+
+    function resumeSyncs(): void {
+        sync.resume();
+        for (const backgroundSync of backgroundSyncs) void backgroundSync.drainQueue();
+    }
+
+    function closeSyncs(): void {
+        for (const openSync of [sync, ...backgroundSyncs]) void openSync.close();
+    }
+
+    const appStateSubscription = AppState.addEventListener('change', (state) => state === 'active' && resumeSyncs());
     const stopWatchingNetwork = device.watchNetwork((isConnected) =>
-        isConnected ? sync.resume() : sync.live.markOffline(),
+        isConnected ? resumeSyncs() : sync.live.markOffline(),
     );
     // Closes before React unmounts, so that no read is written back after sign-out has cleared the cache.
-    const stopWatchingUser = auth.store.subscribe(({ user }) => user?.id !== userId && void sync.close());
+    const stopWatchingUser = auth.store.subscribe(({ user }) => user?.id !== userId && closeSyncs());
 
     function stop(): void {
         appStateSubscription.remove();
         stopWatchingNetwork();
         stopWatchingUser();
-        void sync.close();
+        closeSyncs();
     }
 
-    sync.resume();
+    resumeSyncs();
     return { sync, stop };
 }
 

@@ -36,11 +36,20 @@ export interface QueueState {
     notices: Notice[];
 }
 
-/** The durable queue of one user in one workspace. Every change reaches storage before it reaches `store`. */
-export async function loadEditQueue(storage: KeyValueStorage, { serverUrl, userId, workspaceId }: QueueScope) {
+function getKeyPrefixes({ serverUrl, userId, workspaceId }: QueueScope) {
     const keyPrefix = `cuelamp/queue/${encodeURIComponent(serverUrl)}/${userId}/${workspaceId}/`;
-    const editPrefix = `${keyPrefix}edit/`;
-    const noticePrefix = `${keyPrefix}notice/`;
+    return { keyPrefix, editPrefix: `${keyPrefix}edit/`, noticePrefix: `${keyPrefix}notice/` };
+}
+
+export async function countStoredEdits(storage: KeyValueStorage, scopes: QueueScope[]): Promise<number> {
+    const editPrefixes = scopes.map((scope) => getKeyPrefixes(scope).editPrefix);
+    const keys = await storage.getAllKeys();
+    return keys.filter((key) => editPrefixes.some((prefix) => key.startsWith(prefix))).length;
+}
+
+/** The durable queue of one user in one workspace. Every change reaches storage before it reaches `store`. */
+export async function loadEditQueue(storage: KeyValueStorage, scope: QueueScope) {
+    const { keyPrefix, editPrefix, noticePrefix } = getKeyPrefixes(scope);
     const store = createStore<QueueState>(() => ({ edits: [], notices: [] }));
     const runExclusively = createMutex();
 

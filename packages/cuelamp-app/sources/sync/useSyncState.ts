@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
-import type { QueueState } from './editQueue';
+import { useRuntime } from '@/runtime';
+import { countStoredEdits, type QueueState } from './editQueue';
 import type { ConnectionState } from './liveConnection';
 import { useWorkspaceSync } from './WorkspaceProvider';
 
@@ -9,4 +10,15 @@ export function useConnectionState(): ConnectionState {
 
 export function useQueueState<Selected>(select: (state: QueueState) => Selected): Selected {
     return useStore(useWorkspaceSync().queue.store, select);
+}
+
+/** Returns a function that counts the signed-in user's queued edits in all of their workspaces. */
+export function useCountQueuedEdits(): () => Promise<number> {
+    const { auth, device } = useRuntime();
+    return async () => {
+        const { serverUrl, userId } = auth.createApi();
+        if (!userId) return 0;
+        const scopes = auth.store.getState().memberships.map(({ id }) => ({ serverUrl, userId, workspaceId: id }));
+        return countStoredEdits(device.storage, scopes);
+    };
 }
