@@ -72,8 +72,12 @@ export async function loadAuthSession(device: DeviceServices, clock: ServerClock
 
     /** Forgets the user, the token and the cached reads. Queued edits stay for the user's next sign-in. */
     async function clearSession(expiredEmail: string | null = null): Promise<void> {
-        await updateState({ user: null, memberships: [], expiredEmail });
-        await Promise.all([tokenStore?.clearToken(), clearCachedReads(cacheStorage)]);
+        // The steps run concurrently, so that a failed storage write cannot leave the token in place.
+        await Promise.all([
+            updateState({ user: null, memberships: [], expiredEmail }),
+            tokenStore?.clearToken(),
+            clearCachedReads(cacheStorage),
+        ]);
     }
 
     /** Returns a client bound to the current server and to `user`. */
@@ -142,7 +146,8 @@ export async function loadAuthSession(device: DeviceServices, clock: ServerClock
     async function signOut(): Promise<void> {
         const { serverUrl, userId } = createApi();
         if (!userId) return;
-        const token = await tokenStore?.readToken();
+        // Signing out is the only recovery from a token that cannot be decrypted.
+        const token = await tokenStore?.readToken().catch(() => null);
         await cookieSignOut?.storeSignOut(userId);
         await clearSession();
 
