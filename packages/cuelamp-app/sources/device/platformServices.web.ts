@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { delMany, getMany, keys, set } from 'idb-keyval';
-import { ConnectionError, readRefusal } from '@/sync/apiClient';
 import type { KeyValueStorage, TabCoordinator } from '@/sync/storage';
 import { createBrowserNotifier } from './browserNotifier';
 import { getBrowserSystemName } from './browserSystem';
 import type { DeviceServices, FileDownload } from './deviceServices';
+import { fetchDownload } from './fileDownload';
 import { watchNetwork } from './network';
 
 // AsyncStorage is localStorage here. Cached reads go to IndexedDB so that they cannot use up the queue's 5 MB quota.
@@ -29,14 +29,11 @@ const tabs: TabCoordinator = {
     },
 };
 
-async function shareFile({ url, headers, fileName }: FileDownload): Promise<void> {
-    const response = await fetch(url, { headers }).catch((cause: unknown) => {
-        throw new ConnectionError(`Download of ${fileName} failed`, { cause });
-    });
-    if (!response.ok) throw readRefusal(response.status, await response.json());
+async function shareFile(download: FileDownload): Promise<void> {
+    const response = await fetchDownload(download);
     const link = Object.assign(document.createElement('a'), {
         href: URL.createObjectURL(await response.blob()),
-        download: fileName,
+        download: download.fileName,
     });
     link.click();
     URL.revokeObjectURL(link.href);

@@ -16,7 +16,15 @@ const REQUEST_TIMEOUT_MS = 15_000;
 export class ConnectionError extends Error {}
 
 /** The server was reached and answered 5xx. */
-export class ServerError extends ConnectionError {}
+export class ServerError extends ConnectionError {
+    /** The server's own explanation of a 503. */
+    readonly userMessage: string | undefined;
+
+    constructor(message: string, userMessage?: string) {
+        super(message);
+        this.userMessage = userMessage;
+    }
+}
 
 /** A refusal from the server, with the workspace revision at which it was made. */
 export class ResponseRefusal extends Refusal {
@@ -41,10 +49,9 @@ interface ApiClientOptions {
 
 /** Returns the error for a response of this API with a status of 400 or more. */
 export function readRefusal(status: number, body: unknown, revision = 0): Error {
-    const errorBody = errorBodySchema.safeParse(body);
-    return status < 500 && errorBody.success
-        ? new ResponseRefusal(status, errorBody.data, revision)
-        : new ServerError(`Response status ${status}`);
+    const errorBody = errorBodySchema.safeParse(body).data;
+    if (errorBody && status < 500) return new ResponseRefusal(status, errorBody, revision);
+    return new ServerError(`Response status ${status}`, status === 503 ? errorBody?.message : undefined);
 }
 
 export function createApiClient({
