@@ -34,6 +34,26 @@ const IOS_PRIVACY_MANIFEST = {
     })),
 };
 
+/** Declared by ShortcutBadger, which expo-notifications calls only to set a badge count. */
+const LAUNCHER_BADGE_PERMISSIONS = [
+    'android.permission.READ_APP_BADGE',
+    'com.anddoes.launcher.permission.UPDATE_COUNT',
+    'com.htc.launcher.permission.READ_SETTINGS',
+    'com.htc.launcher.permission.UPDATE_SHORTCUT',
+    'com.huawei.android.launcher.permission.CHANGE_BADGE',
+    'com.huawei.android.launcher.permission.READ_SETTINGS',
+    'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+    'com.majeur.launcher.permission.UPDATE_BADGE',
+    'com.oppo.launcher.permission.READ_SETTINGS',
+    'com.oppo.launcher.permission.WRITE_SETTINGS',
+    'com.sec.android.provider.badge.permission.READ',
+    'com.sec.android.provider.badge.permission.WRITE',
+    'com.sonyericsson.home.permission.BROADCAST_BADGE',
+    'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+    'me.everything.badger.permission.BADGE_COUNT_READ',
+    'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 /** Permissions that the project template or a library declares for a feature that the app does not use. */
 const UNUSED_ANDROID_PERMISSIONS = [
     'android.permission.ACCESS_WIFI_STATE',
@@ -43,6 +63,7 @@ const UNUSED_ANDROID_PERMISSIONS = [
     'android.permission.USE_FINGERPRINT',
     'com.google.android.c2dm.permission.RECEIVE',
     'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    ...LAUNCHER_BADGE_PERMISSIONS,
 ];
 
 module.exports = { IOS_PRIVACY_MANIFEST, UNUSED_ANDROID_PERMISSIONS };

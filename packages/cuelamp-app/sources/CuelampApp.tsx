@@ -16,13 +16,20 @@ function AppLoader({ device }: { device: DeviceServices }) {
     const [runtime, setRuntime] = useState<Runtime>();
     const [loadError, setLoadError] = useState<unknown>();
     const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+    const isReady = runtime !== undefined && (areFontsLoaded || fontError !== null);
 
     useEffect(() => {
-        loadRuntime(device).then(setRuntime, setLoadError).finally(SplashScreen.hide);
+        loadRuntime(device).then(setRuntime, (error: unknown) => {
+            SplashScreen.hide();
+            setLoadError(error);
+        });
     }, [device]);
+    useEffect(() => {
+        if (isReady) SplashScreen.hide();
+    }, [isReady]);
 
     if (loadError) throw loadError;
-    if (!runtime || !(areFontsLoaded || fontError)) return null;
+    if (!isReady) return null;
     return (
         <RuntimeContext value={runtime}>
             <RootNavigator />
