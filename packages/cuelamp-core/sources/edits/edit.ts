@@ -3,6 +3,7 @@ import type { WorkspaceRoute } from '../api/endpoint';
 import { stampChanges, type Change } from '../records/changes';
 import type { Reading } from '../records/reads';
 import type { ReadContext } from '../records/recordType';
+import type { RecordType } from '../records/recordType';
 import { createForbiddenRefusal } from '../refusal';
 
 export interface EditContext extends ReadContext {
@@ -18,8 +19,8 @@ export interface Decision {
     summary: string;
     /** Set when part of the edit was left out. The app keeps it as a notice. */
     warning?: string;
-    /** Ids of unchanged records whose history also lists this edit. */
-    historySubjectIds?: string[];
+    /** Unchanged records whose history also lists this edit. */
+    historySubjects?: { recordType: RecordType; ids: string[] };
 }
 
 export interface EditDefinition<Input extends z.ZodObject = z.ZodObject> extends WorkspaceRoute<Input> {

@@ -26,7 +26,7 @@ export const deviceCreateEdit = defineEdit({
         return {
             changes: [createRecord(deviceType, device), ...createPorts(device, ports)],
             summary: `Add ${device.name} with ${formatCount(ports.length, 'port')}`,
-            historySubjectIds: [room.id],
+            historySubjects: { recordType: roomType, ids: [room.id] },
         };
     },
 });

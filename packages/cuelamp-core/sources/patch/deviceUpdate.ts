@@ -3,6 +3,7 @@ import { defineEdit } from '../edits/edit';
 import { idSchema, nameSchema } from '../fields';
 import { updateRecordIfLatest } from '../records/changes';
 import { getRecord } from '../records/reads';
+import { roomType } from '../schedule/room';
 import { canEditPatch, deviceType } from './device';
 
 export const deviceUpdateEdit = defineEdit({
@@ -17,7 +18,7 @@ export const deviceUpdateEdit = defineEdit({
         return {
             changes: [updateRecordIfLatest(deviceType, device, { name, kind }, editedAt)],
             summary: name && name !== device.name ? `Rename ${device.name} to ${name}` : `Edit ${device.name}`,
-            historySubjectIds: [device.roomId],
+            historySubjects: { recordType: roomType, ids: [device.roomId] },
         };
     },
 });

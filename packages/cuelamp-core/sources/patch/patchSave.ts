@@ -80,7 +80,7 @@ export const patchSaveEdit = defineEdit({
         return {
             changes: [existing ? updateRecord(savedPatchType, existing, fields) : createRecord(savedPatchType, fields)],
             summary: `Save ${room.name} as ${describeSavedPatch(fields)}`,
-            historySubjectIds: [room.id],
+            historySubjects: { recordType: roomType, ids: [room.id] },
         };
     },
 });

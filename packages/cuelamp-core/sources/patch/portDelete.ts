@@ -4,6 +4,7 @@ import { idSchema } from '../fields';
 import { formatCount } from '../plural';
 import { deleteRecord, updateRecord } from '../records/changes';
 import { findRecords, getRecord, type Reading } from '../records/reads';
+import { roomType } from '../schedule/room';
 import { connectionType, listRepatchedRoomIds } from './connection';
 import { canEditPatch, deviceType } from './device';
 import { portType, type Port } from './port';
@@ -22,7 +23,7 @@ export function* deletePorts(ports: Port[], roomId: string, subject: string): Re
     return {
         changes,
         summary: `Delete ${subject}${dependents}`,
-        historySubjectIds: [roomId, ...listRepatchedRoomIds(changes)],
+        historySubjects: { recordType: roomType, ids: [roomId, ...listRepatchedRoomIds(changes)] },
     };
 }
 

@@ -4,6 +4,7 @@ import { idSchema, nameSchema } from '../fields';
 import { updateRecordIfLatest, type Change } from '../records/changes';
 import { findRecords, getRecord, type Reading } from '../records/reads';
 import { Refusal } from '../refusal';
+import { roomType } from '../schedule/room';
 import { connectionType } from './connection';
 import { canEditPatch, deviceType } from './device';
 import { formatPortName, listConnectedPorts } from './patchGraph';
@@ -55,7 +56,7 @@ export const portUpdateEdit = defineEdit({
         return {
             changes: [updateRecordIfLatest(portType, port, { label, signal, pairedOutputId }, editedAt), ...unpairings],
             summary: label && label !== port.label ? `Rename ${portName} to ${label}` : `${action} ${portName}`,
-            historySubjectIds: [port.roomId],
+            historySubjects: { recordType: roomType, ids: [port.roomId] },
         };
     },
 });

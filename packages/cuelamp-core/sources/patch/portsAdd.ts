@@ -4,6 +4,7 @@ import { idSchema, LIMITS } from '../fields';
 import { formatCount } from '../plural';
 import { findRecords, getRecord } from '../records/reads';
 import { Refusal } from '../refusal';
+import { roomType } from '../schedule/room';
 import { canEditPatch, deviceType } from './device';
 import { PORT_LIMIT_MESSAGE, portType } from './port';
 import { createPorts, portDraftsSchema, type PortDraft } from './portDrafts';
@@ -39,7 +40,7 @@ export const portsAddEdit = defineEdit({
         return {
             changes: createPorts(device, ports, firstSortOrder),
             summary: `Add ${formatCount(ports.length, 'port')} to ${device.name}`,
-            historySubjectIds: [device.roomId],
+            historySubjects: { recordType: roomType, ids: [device.roomId] },
         };
     },
 });

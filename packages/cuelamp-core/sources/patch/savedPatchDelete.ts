@@ -3,6 +3,7 @@ import { defineEdit } from '../edits/edit';
 import { idSchema } from '../fields';
 import { deleteRecord } from '../records/changes';
 import { getRecord } from '../records/reads';
+import { roomType } from '../schedule/room';
 import { canEditPatch } from './device';
 import { describeSavedPatch, savedPatchType } from './savedPatch';
 
@@ -18,7 +19,7 @@ export const savedPatchDeleteEdit = defineEdit({
         return {
             changes: [deleteRecord(savedPatchType, savedPatch)],
             summary: `Delete ${describeSavedPatch(savedPatch)}`,
-            historySubjectIds: [savedPatch.roomId],
+            historySubjects: { recordType: roomType, ids: [savedPatch.roomId] },
         };
     },
 });

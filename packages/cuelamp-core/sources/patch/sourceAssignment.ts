@@ -3,6 +3,7 @@ import { deriveId } from '../ids';
 import { formatCount } from '../plural';
 import { createRecord, deleteRecord, updateRecord, type Change } from '../records/changes';
 import { Refusal } from '../refusal';
+import { roomType } from '../schedule/room';
 import { connectionType, listRepatchedRoomIds } from './connection';
 import { formatPortName, type PatchGraph } from './patchGraph';
 import { arePortsCompatible, PORT_SIGNAL_LABELS, portType, type Port } from './port';
@@ -73,7 +74,11 @@ export function assignSources(
     }
 
     const changes = assignments.filter(isLatest).flatMap((assignment) => buildChanges(graph, assignment, context));
-    const decision = { changes, summary, historySubjectIds: listRepatchedRoomIds(changes) };
+    const decision = {
+        changes,
+        summary,
+        historySubjects: { recordType: roomType, ids: listRepatchedRoomIds(changes) },
+    };
     if (superseded.length === 0) return decision;
     const keptInputs = formatCount(superseded.length, 'input');
     return {

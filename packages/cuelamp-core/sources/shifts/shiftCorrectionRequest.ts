@@ -5,6 +5,7 @@ import { createRecord } from '../records/changes';
 import { findRecords } from '../records/reads';
 import { Refusal } from '../refusal';
 import { allowEveryMember } from '../team/permissions';
+import { shiftType } from './shift';
 import { shiftCorrectionType, shiftReasonSchema } from './shiftCorrection';
 import { buildCorrectionWrite, createNoTimeRefusal } from './shiftTimes';
 
@@ -47,7 +48,7 @@ export const shiftCorrectionRequestEdit = defineEdit({
                     reviewReason: '',
                 }),
             ],
-            historySubjectIds: [change.id],
+            historySubjects: { recordType: shiftType, ids: [change.id] },
             summary: `Ask for ${input.shiftId ? 'a correction to' : 'a missed shift on'} ${period}: “${input.reason}”`,
         };
     },

@@ -4,6 +4,7 @@ import { idSchema, noteSchema } from '../fields';
 import { updateRecord, type Change } from '../records/changes';
 import { getRecord } from '../records/reads';
 import { isOwnerOrManager } from '../team/permissions';
+import { shiftType } from './shift';
 import {
     assertCorrectionPending,
     shiftCorrectionType,
@@ -57,7 +58,7 @@ export const shiftCorrectionDeclineEdit = defineEdit({
         assertCorrectionPending(correction);
         return {
             changes: [buildReviewChange(correction, { status: 'declined', reviewReason: reason }, context)],
-            historySubjectIds: correction.shiftId ? [correction.shiftId] : [],
+            historySubjects: { recordType: shiftType, ids: correction.shiftId ? [correction.shiftId] : [] },
             summary: `Decline the request about ${yield* describeMemberShift(correction.memberId)}: “${reason}”`,
         };
     },

@@ -5,6 +5,7 @@ import { deleteRecord } from '../records/changes';
 import { getRecord } from '../records/reads';
 import { createForbiddenRefusal } from '../refusal';
 import { allowEveryMember } from '../team/permissions';
+import { shiftType } from './shift';
 import { assertCorrectionPending, shiftCorrectionType } from './shiftCorrection';
 
 export const shiftCorrectionWithdrawEdit = defineEdit({
@@ -22,7 +23,7 @@ export const shiftCorrectionWithdrawEdit = defineEdit({
         assertCorrectionPending(correction);
         return {
             changes: [deleteRecord(shiftCorrectionType, correction)],
-            historySubjectIds: correction.shiftId ? [correction.shiftId] : [],
+            historySubjects: { recordType: shiftType, ids: correction.shiftId ? [correction.shiftId] : [] },
             summary: 'Withdraw a correction request',
         };
     },

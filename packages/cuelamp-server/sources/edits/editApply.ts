@@ -17,10 +17,11 @@ import pg from 'pg';
 import type { ServerContext } from '../context';
 import { loadWorkspaceAccess, type Credential, type StoredResponse } from '../domains/auth/accessLoad';
 import type { Database } from '../storage/database';
+import { listHistorySubjects } from '../storage/editLog';
 import { readWorkspace } from '../storage/recordRead';
 import { writeEdit } from '../storage/recordWrite';
 import type { EditEffect } from './editEffect';
-import { listHistorySubjectIds, runTransaction } from './transaction';
+import { runTransaction } from './transaction';
 
 export interface EditRequest {
     edit: EditDefinition;
@@ -81,7 +82,7 @@ async function attemptEdit(database: Database, request: EditRequest, now: string
         idempotencyKey,
         memberId: editContext.actor.memberId,
         summary: decision.summary,
-        subjectIds: hasNewRevision ? listHistorySubjectIds(decision) : [],
+        historySubjects: listHistorySubjects(decision),
         editedAt: editContext.editedAt,
         receivedAt: now,
     };

@@ -9,7 +9,6 @@ import {
     type ReadContext,
     type RecordType,
 } from '@cuelamp/core';
-import { sql } from 'kysely';
 import type { Database } from '../storage/database';
 import { readWorkspace } from '../storage/recordRead';
 
@@ -25,12 +24,14 @@ export async function readHistory(
     if (!recordType.canReadHistory?.(record, context)) throw createForbiddenRefusal();
 
     const rows = await database
-        .selectFrom('editLog')
-        .selectAll()
-        .where('workspaceId', '=', context.workspaceId)
-        .where('subjectIds', '@>', sql<string[]>`array[${id}::uuid]`)
-        .$if(cursor !== undefined, (query) => query.where('revision', '<', Number(cursor)))
-        .orderBy('revision', 'desc')
+        .selectFrom('historyEntries as entry')
+        .innerJoin('editLog', 'editLog.id', 'entry.editLogId')
+        .selectAll('editLog')
+        .where('entry.workspaceId', '=', context.workspaceId)
+        .where('entry.collection', '=', recordType.collection)
+        .where('entry.recordId', '=', id)
+        .$if(cursor !== undefined, (query) => query.where('entry.revision', '<', Number(cursor)))
+        .orderBy('entry.revision', 'desc')
         .limit(HISTORY_PAGE_SIZE + 1)
         .execute();
 

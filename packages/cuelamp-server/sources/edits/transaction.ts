@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { createNotFoundRefusal, getRecordType, stampChanges, type Decision, type Reading } from '@cuelamp/core';
+import { createNotFoundRefusal, stampChanges, type Decision, type Reading } from '@cuelamp/core';
 import type { ServerContext } from '../context';
 import type { CommittedRevision } from '../live/liveHub';
 import type { Settings } from '../settings';
 import type { Database } from '../storage/database';
+import { listHistorySubjects } from '../storage/editLog';
 import { readWorkspace } from '../storage/recordRead';
 import { writeEdit } from '../storage/recordWrite';
 
@@ -23,11 +24,6 @@ export interface Transaction {
 
 export type TransactionContext = Pick<ServerContext, 'database' | 'settings' | 'services'> &
     Partial<Pick<ServerContext, 'live'>>;
-
-export function listHistorySubjectIds({ changes, historySubjectIds = [] }: Decision): string[] {
-    const changedIds = changes.filter(({ collection }) => getRecordType(collection).canReadHistory).map(({ id }) => id);
-    return [...new Set([...changedIds, ...historySubjectIds])];
-}
 
 async function lockWorkspace(
     transaction: Transaction,
@@ -56,7 +52,7 @@ async function lockWorkspace(
                 memberId: memberId ?? null,
                 idempotencyKey: randomUUID(),
                 summary: decision.summary,
-                subjectIds: listHistorySubjectIds(decision),
+                historySubjects: listHistorySubjects(decision),
                 refusal: null,
                 warning: null,
                 editedAt: now,

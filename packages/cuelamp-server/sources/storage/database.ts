@@ -3,14 +3,15 @@ import { CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect, type PostgresP
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../startupError';
-import type { EditLogRow } from './editLog';
+import type { EditLogRow, HistoryEntryRow } from './editLog';
 
 export type RecordRow<R extends BaseRecord> = R & { workspaceId: string };
 
 /** Each domain adds its tables by declaration merging, in its `tables.ts`. */
 export interface Tables {
     workspaces: { id: string; revision: number };
-    editLog: EditLogRow;
+    editLog: EditLogRow & { id: number };
+    historyEntries: HistoryEntryRow;
 }
 
 /** A connection pool or an open transaction. */

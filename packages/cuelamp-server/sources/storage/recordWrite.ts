@@ -1,12 +1,12 @@
 import { getRecordType, type Change } from '@cuelamp/core';
 import { buildRequestSource, runBatched } from './batchedStatement';
 import type { Database } from './database';
-import type { EditLogRow } from './editLog';
+import type { EditLogRow, HistorySubject } from './editLog';
 import { getRecordTable } from './recordTable';
 
 const REQUEST_SOURCE =
     buildRequestSource(`"workspaceId" uuid, "expectedRevision" bigint, "rowsByWrite" json, revision bigint,
-    "memberId" uuid, "idempotencyKey" uuid, name text, summary text, warning text, changes json, "subjectIds" uuid[], refusal json,
+    "memberId" uuid, "idempotencyKey" uuid, name text, summary text, warning text, changes json, "historySubjects" json, refusal json,
     "editedAt" timestamptz, "receivedAt" timestamptz`);
 
 /** SQL text by the write keys that it serves. */
@@ -40,8 +40,14 @@ function compileStatement(writeKeys: string[]): string {
         ), new_revision as (
             update workspaces set revision = accepted.revision from accepted where id = accepted."workspaceId"
         ), log as (
-            insert into edit_log (workspace_id, revision, member_id, idempotency_key, name, summary, warning, changes, subject_ids, refusal, edited_at, received_at)
-            select "workspaceId", revision, "memberId", "idempotencyKey", name, summary, warning, changes, "subjectIds", refusal, "editedAt", "receivedAt" from accepted
+            insert into edit_log (workspace_id, revision, member_id, idempotency_key, name, summary, warning, changes, refusal, edited_at, received_at)
+            select "workspaceId", revision, "memberId", "idempotencyKey", name, summary, warning, changes, refusal, "editedAt", "receivedAt" from accepted
+            returning id, workspace_id
+        ), history as (
+            insert into history_entries (workspace_id, collection, record_id, revision, edit_log_id)
+            select distinct log.workspace_id, subject.collection, subject."recordId", accepted.revision, log.id
+            from accepted join log on log.workspace_id = accepted."workspaceId",
+                json_to_recordset(accepted."historySubjects") as subject(collection text, "recordId" uuid)
         ) ${writeKeys.map((writeKey, index) => `, write_${index} as (${compileWrite(writeKey)})`).join('')}
         select "batchIndex" from accepted`;
 }
@@ -63,7 +69,11 @@ function toTableRow({ collection, id, after }: Change): object {
  * returns false when the workspace is past `expectedRevision` or locked by another transaction.
  * The parts run in no defined order, so a constraint that two of them touch must be DEFERRABLE.
  */
-export async function writeEdit(database: Database, row: EditLogRow, expectedRevision: number): Promise<boolean> {
+export async function writeEdit(
+    database: Database,
+    row: EditLogRow & { historySubjects: HistorySubject[] },
+    expectedRevision: number,
+): Promise<boolean> {
     const rowsByWrite: Record<string, object[]> = {};
     for (const change of row.changes) (rowsByWrite[getWriteKey(change)] ??= []).push(toTableRow(change));
     const text = getStatement(Object.keys(rowsByWrite).sort());

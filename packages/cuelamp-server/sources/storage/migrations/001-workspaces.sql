@@ -35,6 +35,7 @@ create table workspace_profiles (
 );
 
 create table edit_log (
+    id bigint generated always as identity primary key,
     workspace_id uuid not null references workspaces on delete cascade,
     member_id uuid,
     idempotency_key uuid not null,
@@ -43,13 +44,21 @@ create table edit_log (
     summary text not null,
     warning text,
     changes json not null,
-    subject_ids uuid[] not null,
     refusal json,
     edited_at timestamptz not null,
     received_at timestamptz not null,
     constraint edit_log_idempotency_key unique (workspace_id, member_id, idempotency_key)
 );
-create index edit_log_by_subject on edit_log using gin (subject_ids) with (fastupdate = off);
+
+-- The edit_log rows in each record's history. The key order lets a page be read without sorting the whole history.
+create table history_entries (
+    workspace_id uuid not null references workspaces on delete cascade,
+    collection text not null,
+    record_id uuid not null,
+    revision bigint not null,
+    edit_log_id bigint not null,
+    primary key (workspace_id, collection, record_id, revision)
+);
 
 -- Holds cross-server messages that exceed the NOTIFY payload limit.
 create table socket_io_attachments (
