@@ -5,10 +5,10 @@ import { LIMITS } from '../fields';
 import { matchesFilter } from '../records/query';
 import { addMinutes } from '../time/instants';
 import { getInvoiceStatus, invoiceStatusSchema, isInvoicePastDue } from './invoice';
-import { invoiceUpdateEdit } from './invoiceDraft';
 import { invoiceList } from './invoiceList';
 import { invoiceRemindEdit } from './invoiceRemind';
-import { invoiceSendEdit } from './invoiceSend';
+import { invoiceSendEdit, isInvoiceSendable } from './invoiceSend';
+import { invoiceUpdateEdit } from './invoiceUpdate';
 import { invoiceVoidEdit } from './invoiceVoid';
 
 const timezone = 'America/New_York';
@@ -108,4 +108,9 @@ test.for([
     const { id, tryEdit, tryPayment } = createMemoryInvoice({ isDraft });
     tryPayment(amount);
     expect(tryEdit(invoiceRemindEdit, { id })).toMatchObject({ code: 'invoice_not_remindable' });
+});
+
+test('an invoice whose mail was cancelled by a payment can be sent after a reversal', () => {
+    const reopenedInvoice = { status: 'sent', mails: [{ kind: 'invoice', status: 'cancelled' }] };
+    expect(isInvoiceSendable(reopenedInvoice)).toBe(true);
 });

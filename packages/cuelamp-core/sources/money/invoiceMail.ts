@@ -20,10 +20,12 @@ interface MailRequest {
     email: string | undefined;
 }
 
+export function isMailSentOrSending({ status }: InvoiceMail): boolean {
+    return status === 'sent' || status === 'sending';
+}
+
 function buildMailFields(mails: InvoiceMail[]): MailFields {
-    const reminders = mails.filter(
-        ({ kind, status }) => kind === 'reminder' && (status === 'sending' || status === 'sent'),
-    );
+    const reminders = mails.filter((mail) => mail.kind === 'reminder' && isMailSentOrSending(mail));
     return { mails: mails.slice(-MAX_RETAINED_MAILS), lastReminderAt: reminders.at(-1)?.requestedAt ?? null };
 }
 

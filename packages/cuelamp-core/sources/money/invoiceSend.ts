@@ -8,12 +8,12 @@ import { clientType } from '../schedule/client';
 import { toLocalDate } from '../time/zones';
 import { canManageInvoices } from './access';
 import { invoiceType, isInvoiceOpen, type Invoice } from './invoice';
-import { requestInvoiceMail } from './invoiceMail';
+import { isMailSentOrSending, requestInvoiceMail } from './invoiceMail';
 
 /** True for a draft, and for an open invoice of which no mail has reached the client or is on its way. */
 export function isInvoiceSendable(invoice: Invoice): boolean {
     if (invoice.status === 'draft') return true;
-    return isInvoiceOpen(invoice) && invoice.mails.every(({ status }) => status === 'failed');
+    return isInvoiceOpen(invoice) && !invoice.mails.some(isMailSentOrSending);
 }
 
 export const invoiceSendEdit = defineEdit({

@@ -2,8 +2,10 @@ import { expect, test } from 'vitest';
 import { createMemoryInvoice } from '../../../../test/support/memoryInvoice';
 import { deriveId } from '../ids';
 import { sessionType } from '../schedule/session';
+import { sessionCancelEdit } from '../schedule/sessionCancel';
 import { invoiceType } from './invoice';
-import { invoiceCreateEdit } from './invoiceDraft';
+import { invoiceCreateEdit } from './invoiceCreate';
+import { invoiceUpdateEdit } from './invoiceUpdate';
 import { invoiceVoidEdit } from './invoiceVoid';
 import { buildSessionLine, listUnbilledTime } from './unbilledTime';
 
@@ -12,7 +14,7 @@ const INVOICE_ID = deriveId('session invoice');
 
 /** A two-hour session whose time is on a draft invoice. */
 function createBilledSession(lineOverrides = {}) {
-    const workspace = createMemoryInvoice();
+    const workspace = createMemoryInvoice({ isDraft: true });
     const [session] = workspace.listRecords(sessionType);
     const buildLines = (sessionOverrides = {}, room = ROOM) =>
         listUnbilledTime([{ ...session, ...sessionOverrides }], workspace.listRecords(invoiceType)).map((time) =>
@@ -58,4 +60,28 @@ test('the same session time cannot go on a second invoice', () => {
     expect(tryEdit(invoiceCreateEdit, { ...input, id: deriveId('other') })).toMatchObject({
         code: 'time_already_billed',
     });
+});
+
+test('the same session time cannot be added to another draft', () => {
+    const { tryEdit, id: otherDraftId, input } = createBilledSession();
+    expect(tryEdit(invoiceUpdateEdit, { id: otherDraftId, lines: input.lines })).toMatchObject({
+        code: 'time_already_billed',
+    });
+});
+
+test('the same session time cannot go on two lines of one invoice', () => {
+    const { applyEdit, tryEdit, input } = createBilledSession();
+    applyEdit(invoiceVoidEdit, { id: INVOICE_ID });
+    const lines = [...input.lines, ...input.lines];
+    expect(tryEdit(invoiceCreateEdit, { ...input, id: deriveId('other'), lines })).toMatchObject({
+        code: 'time_already_billed',
+    });
+});
+
+test('a draft can reprice the line of a session that was cancelled since', () => {
+    const { applyEdit, input } = createBilledSession();
+    const [line] = input.lines;
+    applyEdit(sessionCancelEdit, { id: line.sessionTime.sessionId });
+    const { changes } = applyEdit(invoiceUpdateEdit, { id: INVOICE_ID, lines: [{ ...line, unitPrice: 5000 }] });
+    expect(changes).toMatchObject([{ after: { total: 10_000 } }]);
 });

@@ -21,13 +21,19 @@ export interface UnbilledTime {
     isExtension: boolean;
 }
 
-/** Returns the time of `sessions` that no line bills. Drafts count as billing; void invoices do not. */
-export function listUnbilledTime(sessions: Session[], invoices: Pick<Invoice, 'status' | 'lines'>[]): UnbilledTime[] {
+/** Returns the minutes that `lines` bill, by session id. */
+export function sumMinutesBySession(lines: InvoiceLine[]): Map<string, number> {
     const billedMinutes = new Map<string, number>();
-    const lines = invoices.filter(({ status }) => status !== 'void').flatMap((invoice) => invoice.lines);
     for (const { sessionId, minutes } of lines.flatMap(({ sessionTime }) => sessionTime ?? [])) {
         billedMinutes.set(sessionId, (billedMinutes.get(sessionId) ?? 0) + minutes);
     }
+    return billedMinutes;
+}
+
+/** Returns the time of `sessions` that no line bills. Drafts count as billing; void invoices do not. */
+export function listUnbilledTime(sessions: Session[], invoices: Pick<Invoice, 'status' | 'lines'>[]): UnbilledTime[] {
+    const lines = invoices.filter(({ status }) => status !== 'void').flatMap((invoice) => invoice.lines);
+    const billedMinutes = sumMinutesBySession(lines);
     return sessions
         .filter(({ status }) => status !== 'cancelled')
         .map((session) => ({
