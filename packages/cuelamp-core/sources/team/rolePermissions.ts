@@ -3,9 +3,11 @@ import { defineEdit } from '../edits/edit';
 import { updateRecord, type Change } from '../records/changes';
 import { findRecords, getRecord, type Reading } from '../records/reads';
 import { memberType } from './member';
+import { listInvitationWithdrawals } from './memberChanges';
 import {
     DEFAULT_PERMISSIONS,
     isOwner,
+    isOwnerOrManager,
     PERMISSIONS,
     permissionSchema,
     ROLE_LABELS,
@@ -18,16 +20,23 @@ export function hasRoleOverrides(profile: WorkspaceProfile): boolean {
     return ROLES.some((role) => getRolePermissions(profile, role).join() !== DEFAULT_PERMISSIONS[role].join());
 }
 
-/** Stores `rolePermissions` and updates the members who follow their role. */
+/** Stores `rolePermissions`, updates the members who follow their role, and withdraws invitations that grant more than their sender holds. */
 function* listRolePermissionChanges(
     profile: WorkspaceProfile,
     rolePermissions: WorkspaceProfile['rolePermissions'],
 ): Reading<Change[]> {
     const changes = [updateRecord(workspaceProfileType, profile, { rolePermissions })];
-    for (const member of yield* findRecords(memberType, { hasCustomPermissions: false })) {
-        const permissions = getRolePermissions({ rolePermissions }, member.role);
-        if (permissions.join() !== member.permissions.join())
+    const updatedProfile = { ...profile, rolePermissions };
+    for (const member of yield* findRecords(memberType, {})) {
+        const permissions = member.hasCustomPermissions
+            ? member.permissions
+            : getRolePermissions(updatedProfile, member.role);
+        if (permissions.join() !== member.permissions.join()) {
             changes.push(updateRecord(memberType, member, { permissions }));
+        }
+        if (isOwnerOrManager(member)) {
+            changes.push(...(yield* listInvitationWithdrawals({ ...member, permissions }, updatedProfile)));
+        }
     }
     return changes;
 }

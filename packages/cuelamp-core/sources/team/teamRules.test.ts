@@ -110,6 +110,16 @@ describe('a manager', () => {
 describe('permissions', () => {
     const GRANT_REPORTS = { role: 'engineer', permission: 'reports.view', isGranted: true };
 
+    test('taking a permission from a role withdraws the invitations with which its members would grant it', () => {
+        const team = createTeam();
+        team.applyAs('manager', invitationCreateEdit, { email: 'a@studio.test', role: 'frontdesk' });
+        team.applyAs('manager', invitationCreateEdit, { email: 'b@studio.test', role: 'engineer' });
+
+        team.applyAs('owner', rolePermissionSetEdit, { role: 'manager', permission: 'money.edit', isGranted: false });
+
+        expect(team.listRecords(invitationType)).toMatchObject([{ role: 'engineer' }]);
+    });
+
     test("a role's override skips a member with custom permissions", () => {
         const team = createTeam();
         team.updateMember('owner', 'engineer', { permissions: ['money.view'] });
