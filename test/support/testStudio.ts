@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
     addMinutes,
     bookingType,
-    clientType,
+    createClientRecord,
     createRecord,
     roomCreateEdit,
     sessionType,
@@ -60,7 +60,7 @@ export async function createTestStudio(server: Pick<TestServer, 'url' | 'context
             ...fields,
         };
         await builder.writeChanges([
-            createRecord(clientType, {
+            createClientRecord({
                 id: session.clientId,
                 name: session.clientName,
                 email: `client-${session.clientId.slice(0, 8)}@example.test`,

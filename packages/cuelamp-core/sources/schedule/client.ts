@@ -12,8 +12,8 @@ const phoneSchema = createTextSchema(LIMITS.nameLength);
 
 const clientSchema = baseRecordSchema.extend({
     name: nameSchema,
-    /** `normalizeName(name)`, the key for sorting and searching. PostgreSQL fills it in on rows imported without it. */
-    normalizedName: createTextSchema(MAX_NORMALIZED_NAME_LENGTH).optional(),
+    /** `normalizeName(name)`, the key for sorting and searching. */
+    normalizedName: createTextSchema(MAX_NORMALIZED_NAME_LENGTH),
     email: emailSchema.nullable(),
     phone: phoneSchema.nullable(),
 });

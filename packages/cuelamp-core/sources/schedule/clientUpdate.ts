@@ -1,9 +1,20 @@
 import { defineEdit } from '../edits/edit';
-import { updateRecord, updateRecordIfLatest } from '../records/changes';
-import { findRecords, getRecord } from '../records/reads';
+import { savedPatchType } from '../patch/savedPatch';
+import { updateRecord, updateRecordIfLatest, type Change } from '../records/changes';
+import { findRecords, getRecord, type Reading } from '../records/reads';
 import { clientInputSchema, clientType, normalizeName } from './client';
 import { sessionType } from './session';
 import { canEditSchedule } from './sessionRules';
+
+/** Sessions and their saved patches hold a copy of the name, because members without schedule.edit cannot read clients. */
+function* listNameCopyUpdates(clientId: string, name: string): Reading<Change[]> {
+    const sessions = yield* findRecords(sessionType, { clientId, clientName: { not: name } });
+    const savedPatches = yield* findRecords(savedPatchType, { sessionId: { in: sessions.map(({ id }) => id) } });
+    return [
+        ...sessions.map((session) => updateRecord(sessionType, session, { clientName: name })),
+        ...savedPatches.map((savedPatch) => updateRecord(savedPatchType, savedPatch, { name })),
+    ];
+}
 
 export const clientUpdateEdit = defineEdit({
     name: 'client.update',
@@ -15,12 +26,10 @@ export const clientUpdateEdit = defineEdit({
     *decide({ id, name, email, phone }, { editedAt }) {
         const client = yield* getRecord(clientType, id);
         const normalizedName = name && normalizeName(name);
-        // Sessions hold a copy of the name, because members without schedule.edit cannot read clients.
-        const staleSessions = name ? yield* findRecords(sessionType, { clientId: id, clientName: { not: name } }) : [];
         return {
             changes: [
                 updateRecordIfLatest(clientType, client, { name, normalizedName, email, phone }, editedAt),
-                ...staleSessions.map((session) => updateRecord(sessionType, session, { clientName: name })),
+                ...(name ? yield* listNameCopyUpdates(id, name) : []),
             ],
             summary: `Edit the client ${name ?? client.name}`,
         };

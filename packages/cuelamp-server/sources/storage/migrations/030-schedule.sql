@@ -20,15 +20,6 @@ create table clients (
 );
 create index clients_by_name on clients (workspace_id, normalized_name, id);
 
-create function set_default_normalized_name() returns trigger language plpgsql as $$
-begin
-    new.normalized_name := lower(new.name);
-    return new;
-end
-$$;
-create trigger clients_default_normalized_name before insert on clients
-    for each row when (new.normalized_name is null) execute function set_default_normalized_name();
-
 create table bookings (
     like record_columns,
     client_id uuid not null,
