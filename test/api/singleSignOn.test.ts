@@ -208,3 +208,11 @@ describe('redirects', () => {
         expect(redirectUrl).toBe('cuelamp://single-sign-on?error=provider_failed');
     });
 });
+
+test('one address can start 200 sign-ins at once, and no more', async ({ server }) => {
+    const options = { redirect: 'manual', headers: { 'x-forwarded-for': '198.51.100.7' } };
+
+    const responses = await Promise.all(Array.from({ length: 201 }, () => fetch(getStartUrl(server), options)));
+
+    expect(responses.filter(({ status }) => status !== 302)).toMatchObject([{ status: 429 }]);
+});

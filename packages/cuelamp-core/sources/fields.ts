@@ -45,8 +45,8 @@ export const emailSchema = z
 /** An instant, normalized to UTC with milliseconds so that string order is chronological order. */
 export const instantSchema = z.iso
     .datetime({ offset: true, abort: true, error: 'Expected an ISO 8601 time with a zone offset.' })
-    .refine(isInYearRange, { error: YEAR_RANGE_MESSAGE, abort: true })
-    .overwrite((text) => new Date(text).toISOString());
+    .overwrite((text) => new Date(text).toISOString())
+    .refine(isInYearRange, { error: YEAR_RANGE_MESSAGE, abort: true });
 
 /** A calendar date, YYYY-MM-DD. */
 export const dateSchema = z.iso

@@ -29,6 +29,14 @@ export function createHttpServer(settings: Settings, logger: FastifyBaseLogger):
     });
 }
 
+/** Many HTTP clients send a JSON content type with every request, including a DELETE that has no body. */
+function acceptEmptyJsonBodies(app: FastifyInstance): void {
+    const parseJson = app.getDefaultJsonParser('error', 'error');
+    app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+        parseJson(request, body || '{}', done),
+    );
+}
+
 async function registerPlugins(app: FastifyInstance): Promise<void> {
     await app.register(fastifyCookie, { hook: false });
     await app.register(fastifyMultipart);
@@ -65,6 +73,7 @@ export async function registerHttpApi(
             .setHeader('x-content-type-options', 'nosniff');
         done();
     });
+    acceptEmptyJsonBodies(app);
     await registerPlugins(app);
 
     app.get('/health', { schema: { hide: true } }, async (_request, reply) => {

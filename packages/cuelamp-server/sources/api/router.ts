@@ -4,6 +4,7 @@ import {
     HEADERS,
     idSchema,
     parseInput,
+    Refusal,
     type Endpoint,
     type RouteDefinition,
     type WorkspaceEndpoint,
@@ -51,7 +52,11 @@ export function readWorkspaceId(request: FastifyRequest): string {
 
 /** Merges the path parameters with the query string of a GET or the body of any other method. */
 export function readRawInput({ method, query, body, params }: FastifyRequest): object {
-    return Object.assign({}, method === 'GET' ? query : body, params);
+    const fields = (method === 'GET' ? query : body) ?? {};
+    if (typeof fields !== 'object' || Array.isArray(fields)) {
+        throw new Refusal('invalid_input', 'Send a JSON object, with Content-Type: application/json.', { status: 400 });
+    }
+    return Object.assign({}, fields, params);
 }
 
 /** Registers routes from core's definitions. Checks run in this order: token, membership, permission, input. */

@@ -12,12 +12,21 @@ import type { ServerContext } from '../../context';
 import { runTransaction } from '../../edits/transaction';
 import { exchangeCodes, handleProviderCallback, startAuthorization } from './singleSignOnRedirects';
 import { signInWithIdentity } from './singleSignOnUser';
+import { createThrottle } from './throttle';
 
 const PUBLIC_ROUTE_OPTIONS = { schema: { security: [] } };
 
 export function registerSingleSignOnEndpoints(router: Router, context: ServerContext): void {
+    // Each start stores a one-time code, and needs no credential.
+    const startThrottle = createThrottle(context.database, {
+        name: 'single-sign-on-start',
+        maxAttempts: 200,
+        windowSeconds: 5 * 60,
+    });
+
     router.addRoute(singleSignOnStartRoute, PUBLIC_ROUTE_OPTIONS, async ({ request, reply }) => {
         const appRequest = parseInput(singleSignOnStartRoute.input, request.query);
+        await startThrottle.countAttempt(request.ip);
         return reply.redirect(await startAuthorization(context, appRequest));
     });
 
