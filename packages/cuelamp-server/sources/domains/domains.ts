@@ -1,5 +1,5 @@
 import type { EditDefinition } from '@cuelamp/core';
-import type { EditEffect } from '../edits/editEffect';
+import { defineEditEffect, type EditEffect } from '../edits/editEffect';
 import { authDomain } from './auth';
 import { bankDomain } from './books/bank';
 import { expensesDomain } from './books/expenses';
@@ -19,6 +19,11 @@ export const DOMAINS: Domain[] = [
     bankDomain,
 ];
 
+/** Returns one effect that runs every domain's effects for `edit` in order, or undefined when there are none. */
 export function findEditEffect(edit: EditDefinition): EditEffect | undefined {
-    return DOMAINS.flatMap((domain) => domain.editEffects ?? []).find((effect) => effect.edit === edit);
+    const effects = DOMAINS.flatMap((domain) => domain.editEffects ?? []).filter((effect) => effect.edit === edit);
+    if (effects.length === 0) return undefined;
+    return defineEditEffect(edit, async (effectArguments) => {
+        for (const effect of effects) await effect.run(effectArguments);
+    });
 }
