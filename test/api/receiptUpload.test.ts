@@ -159,6 +159,15 @@ test('the file may come before the text fields', async ({ server, studio }) => {
     expect((await postReceiptBody(server.url, studio.frontdesk, form)).status).toBe(200);
 });
 
+test('a large progressive JPEG gets a preview', async ({ server, studio }) => {
+    const content = await createBlankImage(4000, 3000).jpeg({ progressive: true }).toBuffer();
+
+    const { id } = await uploadReceipt(server, studio.frontdesk, content);
+
+    const preview = await downloadPreview(studio.frontdesk, id, 1);
+    expect(await preview.metadata()).toMatchObject({ width: 2000, height: 1500 });
+});
+
 test('a PDF render that exceeds its timeout is refused', async () => {
     const render = runInUploadDirectory(async (directory) => {
         await writeFile(join(directory, 'original'), await drawPdf(['white']));

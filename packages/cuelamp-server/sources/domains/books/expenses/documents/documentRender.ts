@@ -25,9 +25,10 @@ export async function renderDocument(
     outputDirectory: string,
 ): Promise<Pick<Receipt, 'mime' | 'pageNumbers'>> {
     const mime = await detectMime(sourcePath);
-    const pageNumbers =
+    const result =
         mime === 'application/pdf'
             ? await limitPdfRenders(() => renderPdf(sourcePath, outputDirectory))
             : await limitImageRenders(() => renderImage(sourcePath, outputDirectory));
-    return { mime, pageNumbers };
+    if ('errorCode' in result) throw createReceiptFileRefusal(result.errorCode);
+    return { mime, pageNumbers: result.pageNumbers };
 }

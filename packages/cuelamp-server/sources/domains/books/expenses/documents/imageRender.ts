@@ -1,19 +1,23 @@
-import { createReceiptFileRefusal, LIMITS } from '@cuelamp/core';
-import { writePageImage } from './pageImage';
+import { LIMITS } from '@cuelamp/core';
+import { decodeImage, openImage } from './imageDecode';
+import type { RenderResult } from './pageImage';
+import { runRenderProcess } from './renderProcessRun';
 
-function rethrowAsRefusal(error: Error): never {
-    throw createReceiptFileRefusal(error.message.includes('timeout') ? 'complex_file' : 'damaged_file');
-}
+const MAX_IN_PROCESS_PROGRESSIVE_PIXELS = 8_000_000;
 
-/** Renders a JPEG or PNG upright as page 1, on sharp's thread pool. Returns the page numbers. */
-export async function renderImage(sourcePath: string, outputDirectory: string): Promise<number[]> {
-    const { default: sharp } = await import('sharp');
-    // Each image is decoded once, so libvips's cache would only hold memory and file handles.
-    sharp.cache(false);
-    // The default of failOn rejects the harmless warnings that some phone cameras cause.
-    const image = sharp(sourcePath, { autoOrient: true, failOn: 'error', limitInputPixels: false });
-    const { width, height } = await image.metadata().catch(rethrowAsRefusal);
-    if (width * height > LIMITS.receiptPixels) throw createReceiptFileRefusal('too_many_pixels');
-    await writePageImage(image, outputDirectory, 1).catch(rethrowAsRefusal);
-    return [1];
+/**
+ * Renders a JPEG or PNG as page 1. A progressive JPEG or an interlaced PNG is held in memory whole while it is
+ * decoded, so a large one is rendered in a child process. Other images are streamed.
+ */
+export async function renderImage(sourcePath: string, outputDirectory: string): Promise<RenderResult> {
+    const image = await openImage(sourcePath);
+    const metadata = await image.metadata().catch(() => undefined);
+    if (!metadata) return { errorCode: 'damaged_file' };
+
+    const pixelCount = metadata.width * metadata.height;
+    if (pixelCount > LIMITS.receiptPixels) return { errorCode: 'too_many_pixels' };
+
+    const request = { sourcePath, outputDirectory };
+    const needsChildProcess = metadata.isProgressive && pixelCount > MAX_IN_PROCESS_PROGRESSIVE_PIXELS;
+    return needsChildProcess ? runRenderProcess('imageRenderProcess.ts', request) : decodeImage(request);
 }

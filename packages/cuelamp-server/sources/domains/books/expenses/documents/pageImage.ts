@@ -1,9 +1,17 @@
 import { join } from 'node:path';
+import type { ReceiptFileErrorCode } from '@cuelamp/core';
 import type { Sharp } from 'sharp';
 
 export const PAGE_IMAGE_MAX_PIXELS = 2000;
 export const RENDER_TIMEOUT_SECONDS = 20;
 const JPEG_QUALITY = 85;
+
+export interface RenderRequest {
+    sourcePath: string;
+    outputDirectory: string;
+}
+
+export type RenderResult = { pageNumbers: number[] } | { errorCode: ReceiptFileErrorCode };
 
 /** The name of a rendered page, both in the upload's temporary directory and in the file store. */
 export function getPageFileName(pageNumber: number): string {

@@ -1,21 +1,16 @@
 // The entry point of the child process that `renderPdf` starts. It imports no value from core, to start quickly.
 import { readFile } from 'node:fs/promises';
-import type { ReceiptFileErrorCode } from '@cuelamp/core';
 import { PDFiumLibrary, type PDFiumDocument, type PDFiumPage } from '@hyzyla/pdfium';
 import sharp, { type Sharp } from 'sharp';
-import { PAGE_IMAGE_MAX_PIXELS, writePageImage } from './pageImage';
+import { PAGE_IMAGE_MAX_PIXELS, writePageImage, type RenderRequest, type RenderResult } from './pageImage';
 
 const LEADING_PAGE_COUNT = 3;
 /** Matches PDFium's errors for a missing password and an unsupported security scheme. */
 const ENCRYPTION_ERROR = /password|security/i;
 
-export interface PdfRenderRequest {
-    sourcePath: string;
-    outputDirectory: string;
+export interface PdfRenderRequest extends RenderRequest {
     maxPageCount: number;
 }
-
-export type PdfRenderResult = { pageNumbers: number[] } | { errorCode: ReceiptFileErrorCode };
 
 /** The first pages name the vendor and the last one holds the total. */
 function selectPageNumbers(pageCount: number): number[] {
@@ -31,7 +26,7 @@ async function rasterizePage(page: PDFiumPage): Promise<Sharp> {
     return sharp(data, { raw: { width, height, channels: 4 } });
 }
 
-async function renderPages(document: PDFiumDocument, request: PdfRenderRequest): Promise<PdfRenderResult> {
+async function renderPages(document: PDFiumDocument, request: PdfRenderRequest): Promise<RenderResult> {
     const pageCount = document.getPageCount();
     if (pageCount === 0) return { errorCode: 'damaged_file' };
     if (pageCount > request.maxPageCount) return { errorCode: 'too_many_pages' };
@@ -47,7 +42,7 @@ async function renderPages(document: PDFiumDocument, request: PdfRenderRequest):
     return { pageNumbers };
 }
 
-async function handleRequest(request: PdfRenderRequest): Promise<PdfRenderResult> {
+async function handleRequest(request: PdfRenderRequest): Promise<RenderResult> {
     const [library, bytes] = await Promise.all([PDFiumLibrary.init(), readFile(request.sourcePath)]);
     try {
         return await renderPages(await library.loadDocument(bytes), request);
