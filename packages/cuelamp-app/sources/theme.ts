@@ -1,6 +1,12 @@
 import { StyleSheet } from 'react-native-unistyles';
 
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
+const LARGE_TEXT_MIN_FONT_SCALE = 1.4;
+
+/** True when content that normally stands beside a title needs a line of its own. */
+export function isLargeText(fontScale: number): boolean {
+    return fontScale >= LARGE_TEXT_MIN_FONT_SCALE;
+}
 
 const typography = {
     body: { fontFamily: 'PlexSans', fontSize: 17, lineHeight: 22 },

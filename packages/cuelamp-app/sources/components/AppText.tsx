@@ -8,8 +8,24 @@ interface AppTextProps extends TextProps {
     align?: 'left' | 'center' | 'right';
 }
 
+const DEFAULT_MAX_FONT_SCALE = 2;
+/** Display sizes grow less than body text, as they do in the system's own type scale. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+    title: 1.8,
+    figure: 1.4,
+    hero: 1.2,
+    timer: 1.1,
+    wordmark: 1.2,
+};
+
 export function AppText({ variant = 'body', color = 'text', align, style, ...props }: AppTextProps) {
-    return <Text maxFontSizeMultiplier={2} {...props} style={[styles.text(variant, color, align), style]} />;
+    return (
+        <Text
+            maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+            {...props}
+            style={[styles.text(variant, color, align), style]}
+        />
+    );
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -7,7 +7,7 @@ import { Tappable } from './Tappable';
 const PLOT_HEIGHT = 112;
 const MIN_BAR_HEIGHT = 2;
 /** A chart with more groups than this uses narrower gaps. */
-const DENSE_GROUP_COUNT = 6;
+const DENSE_GROUP_COUNT = 7;
 
 export interface BarGroup {
     key: string;

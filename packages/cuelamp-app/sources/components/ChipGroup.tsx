@@ -52,14 +52,19 @@ export function ChipGroup<Value>({
     );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
     scroller: { flexGrow: 0 },
     group: (isScrollable: boolean) => ({
         flexDirection: 'row',
         flexWrap: isScrollable ? 'nowrap' : 'wrap',
         columnGap: theme.space.sm,
     }),
-    target: { justifyContent: 'center', maxWidth: 240 },
+    target: {
+        flexShrink: 1,
+        justifyContent: 'center',
+        maxWidth: 240 * runtime.fontScale,
+        paddingVertical: theme.space.xs,
+    },
     chip: (isSelected: boolean) => ({
         paddingVertical: 9,
         paddingHorizontal: 14,

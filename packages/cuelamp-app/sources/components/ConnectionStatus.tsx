@@ -14,7 +14,7 @@ export function ConnectionStatus({ subtitle }: { subtitle?: string }) {
     const waitingCount = useQueueState(({ edits }) => (status === 'offline' || edits[0]?.attempts ? edits.length : 0));
     if (subtitle && status !== 'offline' && waitingCount === 0) {
         return (
-            <AppText variant="caption" color="secondary" numberOfLines={1}>
+            <AppText variant="caption" color="secondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
                 {subtitle}
             </AppText>
         );

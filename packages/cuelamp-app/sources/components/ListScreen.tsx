@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useAction } from '@/hooks/useAction';
 import { commonText } from '@/text/common';
@@ -93,6 +93,8 @@ export function ListScreen<Element extends { id: string }>({
                     maintainVisibleContentPosition={{ disabled: true }}
                     keyboardShouldPersistTaps="handled"
                     automaticallyAdjustKeyboardInsets
+                    // react-native-web would blur the search field on any scroll.
+                    keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
                     // A failed automatic fetch is ignored: the button below retries and reports the error.
                     onEndReached={() => paging?.fetchNextPage().catch(() => undefined)}
                     ListHeaderComponent={header ? <ContentColumn style={styles.block}>{header}</ContentColumn> : null}

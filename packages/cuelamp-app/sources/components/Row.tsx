@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { commonText } from '@/text/common';
-import type { ColorName } from '@/theme';
+import { isLargeText, type ColorName } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -55,36 +55,38 @@ export function Row(props: RowProps) {
         <>
             {leading ?? (icon && <Icon name={icon} color={iconColor ?? titleColor ?? 'secondary'} />)}
             <View style={styles.body(Boolean(subtitle), Boolean(action))}>
-                <View style={styles.texts}>
-                    <AppText color={titleColor} numberOfLines={hasChevron ? 3 : undefined}>
-                        {title}
-                    </AppText>
-                    {subtitle ? (
-                        <AppText variant="detail" color="secondary">
-                            {subtitle}
+                <View style={styles.details}>
+                    <View style={styles.texts}>
+                        <AppText color={titleColor} numberOfLines={hasChevron ? 3 : undefined}>
+                            {title}
+                        </AppText>
+                        {subtitle ? (
+                            <AppText variant="detail" color="secondary">
+                                {subtitle}
+                            </AppText>
+                        ) : null}
+                    </View>
+                    {isPending && (
+                        <Icon name="cloud-upload-outline" size={18} color="amber" label={commonText.waitingToSync} />
+                    )}
+                    {value ? (
+                        <AppText color="secondary" numberOfLines={2} style={styles.value}>
+                            {value}
                         </AppText>
                     ) : null}
+                    {figure ? (
+                        <AppText
+                            variant="mono"
+                            color={figureColor}
+                            align="right"
+                            maxFontSizeMultiplier={1.4}
+                            style={styles.figure}
+                        >
+                            {figure}
+                        </AppText>
+                    ) : null}
+                    {trailing}
                 </View>
-                {isPending && (
-                    <Icon name="cloud-upload-outline" size={18} color="amber" label={commonText.waitingToSync} />
-                )}
-                {value ? (
-                    <AppText color="secondary" align="right" numberOfLines={2} style={styles.value}>
-                        {value}
-                    </AppText>
-                ) : null}
-                {figure ? (
-                    <AppText
-                        variant="mono"
-                        color={figureColor}
-                        align="right"
-                        maxFontSizeMultiplier={1.4}
-                        style={styles.figure}
-                    >
-                        {figure}
-                    </AppText>
-                ) : null}
-                {trailing}
                 {hasChevron && <Icon name="chevron-forward-outline" size={18} color="secondary" />}
             </View>
         </>
@@ -108,9 +110,21 @@ export function Row(props: RowProps) {
     );
 }
 
-const styles = StyleSheet.create((theme) => ({
-    row: { flexDirection: 'row' },
-    main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: theme.space.md, paddingLeft: theme.space.lg },
+const styles = StyleSheet.create((theme, runtime) => ({
+    // With large text the title keeps most of the width, and whatever no longer fits beside it wraps under it.
+    row: {
+        flexDirection: 'row',
+        justifyContent: 'flex-end',
+        flexWrap: isLargeText(runtime.fontScale) ? 'wrap' : 'nowrap',
+    },
+    main: {
+        flexGrow: 1,
+        flexBasis: isLargeText(runtime.fontScale) ? '70%' : 0,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: theme.space.md,
+        paddingLeft: theme.space.lg,
+    },
     body: (hasSubtitle: boolean, hasAction: boolean) => ({
         flex: 1,
         alignSelf: 'stretch',
@@ -123,14 +137,27 @@ const styles = StyleSheet.create((theme) => ({
         borderTopWidth: 1,
         borderColor: theme.colors.divider,
     }),
-    texts: { flex: 1 },
+    details: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: isLargeText(runtime.fontScale) ? 'wrap' : 'nowrap',
+        alignItems: 'center',
+        columnGap: theme.space.sm,
+        rowGap: theme.space.xs,
+    },
+    texts: { flexGrow: 1, flexBasis: isLargeText(runtime.fontScale) ? '80%' : 0 },
     figure: { flexShrink: 0 },
-    value: { flexShrink: 0, maxWidth: '50%' },
+    value: {
+        flexShrink: 0,
+        maxWidth: isLargeText(runtime.fontScale) ? '100%' : '50%',
+        textAlign: isLargeText(runtime.fontScale) ? 'left' : 'right',
+    },
     action: {
         flexDirection: 'row',
         alignItems: 'center',
         paddingRight: theme.space.md,
-        borderTopWidth: 1,
+        paddingVertical: isLargeText(runtime.fontScale) ? theme.space.sm : 0,
+        borderTopWidth: isLargeText(runtime.fontScale) ? 0 : 1,
         borderColor: theme.colors.divider,
     },
 }));

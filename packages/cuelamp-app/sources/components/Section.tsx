@@ -50,7 +50,7 @@ export function Section({ title, accessory, footer, isPadded, children }: Sectio
 }
 
 const styles = StyleSheet.create((theme) => ({
-    heading: { paddingHorizontal: theme.space.lg, paddingBottom: 6 },
+    heading: { flexWrap: 'wrap', rowGap: 0, paddingHorizontal: theme.space.lg, paddingBottom: 6 },
     card: { borderRadius: theme.radius.card, backgroundColor: theme.colors.card, overflow: 'hidden' },
     // Every row draws a divider along its top edge. The negative margin clips the first one.
     rows: { marginTop: -1 },

@@ -30,6 +30,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
                                 variant={isSelected ? 'detailStrong' : 'detail'}
                                 color={isSelected ? 'inverse' : 'secondary'}
                                 align="center"
+                                maxFontSizeMultiplier={1.4}
                             >
                                 {option.label}
                             </AppText>

@@ -12,7 +12,7 @@ export function FieldPair({ children: [first, second] }: { children: [ReactNode,
     );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
     pair: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.md },
-    field: { flexGrow: 1, flexBasis: 150, minWidth: 150 },
+    field: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * runtime.fontScale },
 }));

@@ -27,17 +27,19 @@ export function SheetContent({ title, subtitle, accessory, children, ...closePro
     return (
         <Stack gap="lg" style={styles.content}>
             <Inline style={styles.header}>
-                <View style={styles.titles}>
-                    <AppText variant="title" role="heading" numberOfLines={3}>
-                        {title}
-                    </AppText>
-                    {subtitle ? (
-                        <AppText variant="detail" color="secondary">
-                            {subtitle}
+                <View style={styles.summary}>
+                    <View style={styles.titles}>
+                        <AppText variant="title" role="heading" numberOfLines={3}>
+                            {title}
                         </AppText>
-                    ) : null}
+                        {subtitle ? (
+                            <AppText variant="detail" color="secondary">
+                                {subtitle}
+                            </AppText>
+                        ) : null}
+                    </View>
+                    {accessory}
                 </View>
-                {accessory}
                 <IconButton
                     icon="close"
                     color="secondary"
@@ -53,5 +55,7 @@ export function SheetContent({ title, subtitle, accessory, children, ...closePro
 const styles = StyleSheet.create((theme, runtime) => ({
     content: { paddingHorizontal: theme.space.lg, paddingBottom: runtime.insets.bottom + theme.space.xl },
     header: { paddingLeft: theme.space.xs, marginRight: -8, marginBottom: -4 },
-    titles: { flex: 1 },
+    summary: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: theme.space.sm },
+    // The accessory wraps under the titles where it would leave them less than this width.
+    titles: { flexGrow: 1, flexShrink: 1, flexBasis: 170 * runtime.fontScale },
 }));

@@ -27,10 +27,15 @@ export function WeekPicker({ startDate, onChange }: { startDate: string; onChang
                 onPress={() => onChange(currentStartDate)}
                 style={styles.label}
             >
-                <AppText variant="strong" align="center">
+                <AppText variant="strong" align="center" maxFontSizeMultiplier={1.4}>
                     {formatDate(startDate, 'monthDay')} – {formatDate(endDate, relativeName ? 'monthDay' : 'withYear')}
                 </AppText>
-                <AppText variant="caption" color={relativeName ? 'secondary' : 'blue'} align="center">
+                <AppText
+                    variant="caption"
+                    color={relativeName ? 'secondary' : 'blue'}
+                    align="center"
+                    maxFontSizeMultiplier={1.4}
+                >
                     {relativeName ?? text.returnToCurrent}
                 </AppText>
             </Tappable>

@@ -4,6 +4,9 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
 import { Tappable } from '@/components/Tappable';
 
+/** Seven columns must fit a card on a 320-point screen. */
+const MAX_FONT_SCALE = 1.2;
+
 interface WeekdayPickerProps {
     label: string;
     dates: string[];
@@ -34,10 +37,10 @@ export function WeekdayPicker({ label, dates, selectedDates, allowsMultiple, onC
                         style={styles.target}
                     >
                         <View style={styles.day(isSelected)}>
-                            <AppText variant="caption" color={color}>
+                            <AppText variant="caption" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
                                 {formatDate(date, 'weekday')}
                             </AppText>
-                            <AppText variant="strong" color={color}>
+                            <AppText variant="strong" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
                                 {Number(date.slice(8))}
                             </AppText>
                         </View>
