@@ -3,13 +3,10 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
-import { BrandMark } from '@/components/BrandMark';
-import { ConnectionStatus } from '@/components/ConnectionStatus';
 import { Icon, type IconName } from '@/components/Icon';
-import { Inline } from '@/components/Stack';
 import { Tappable } from '@/components/Tappable';
-import { useMembership } from '@/sync/WorkspaceProvider';
 import { useMenuSections } from './menu';
+import { SidebarHeader } from './SidebarHeader';
 import { getTabRouteName, listTabButtons } from './tabs';
 
 const MORE_ROUTE = getTabRouteName('More');
@@ -42,7 +39,6 @@ function SidebarLink({
 
 export function Sidebar(props: BottomTabBarProps) {
     const { state, navigation } = props;
-    const { name: studioName } = useMembership();
     const menuSections = useMenuSections();
     const currentTab = state.routes[state.index];
     const moreRoutes =
@@ -58,15 +54,7 @@ export function Sidebar(props: BottomTabBarProps) {
 
     return (
         <View role="navigation" style={styles.sidebar}>
-            <Inline gap="md" style={styles.studio}>
-                <BrandMark size={28} />
-                <View style={styles.studioTexts}>
-                    <AppText variant="detailStrong" numberOfLines={2} style={styles.linkText}>
-                        {studioName}
-                    </AppText>
-                    <ConnectionStatus />
-                </View>
-            </Inline>
+            <SidebarHeader />
             <ScrollView>
                 {listTabButtons(props)
                     .filter(({ name }) => name !== 'More')
@@ -104,8 +92,6 @@ const styles = StyleSheet.create((theme, runtime) => ({
         borderColor: theme.colors.divider,
         backgroundColor: theme.colors.card,
     },
-    studio: { paddingVertical: theme.space.xl, paddingHorizontal: theme.space.xxl },
-    studioTexts: { flex: 1 },
     heading: { paddingTop: theme.space.md, paddingBottom: theme.space.xs, paddingHorizontal: theme.space.xxl },
     link: {
         flexDirection: 'row',
@@ -114,6 +100,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
         marginHorizontal: theme.space.md,
         paddingHorizontal: theme.space.md,
         borderRadius: theme.radius.field,
+        _web: { _hover: { backgroundColor: theme.colors.fill } },
     },
     selectedLink: { backgroundColor: theme.colors.fill },
     linkText: { fontSize: 15 },

@@ -2,6 +2,7 @@
 export { AccountScreen } from './account/AccountScreen';
 export { DeleteAccountScreen } from './account/DeleteAccountScreen';
 export { SignedInDevicesScreen } from './account/SignedInDevicesScreen';
+export { WorkspaceSheet } from './account/WorkspaceSheet';
 export { ForgotPasswordScreen } from './auth/ForgotPasswordScreen';
 export { JoinScreen } from './auth/JoinScreen';
 export { ResetPasswordScreen } from './auth/ResetPasswordScreen';

@@ -4,12 +4,8 @@ export const accountText = {
     title: 'Account',
     nameLabel: 'Your name in all of your studios',
     studios: {
-        title: 'Studio',
+        title: 'Your studios',
         join: 'Join another studio',
-        switch: 'Switch studio',
-        switchTitle: 'Switch before syncing?',
-        waitingEdits: (editCount: number, studioName: string) =>
-            `You have ${formatCount(editCount, 'edit')} waiting to sync. Nothing is sent until you switch back to ${studioName}.`,
     },
     password: {
         section: 'Sign-in',

@@ -36,7 +36,7 @@ export function AccountScreen() {
                 email={user?.email}
                 onRename={() => setIsRenaming(true)}
             />
-            <WorkspaceSection />
+            <WorkspaceSection title={accountText.studios.title} />
             <Section title={accountText.password.section}>
                 <PasswordRow />
                 <Row

@@ -5,19 +5,19 @@ import { ReadState } from '@/components/ReadState';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/runtime';
 import { OwnershipSection } from '@/screens/team/OwnershipSection';
 import { useEndpoint } from '@/sync/useEndpoint';
 import { useMembership, useWorkspaceSync } from '@/sync/WorkspaceProvider';
 import { accountText } from '@/text/account';
 import { DeleteConfirmationForm } from './DeleteConfirmationForm';
-import { useSwitchWorkspace } from './useSwitchWorkspace';
 
 const text = accountText.deletion;
 
 function SoleOwnerSections({ workspaces }: { workspaces: Account['soleOwnedWorkspaces'] }) {
     const openWorkspaceId = useMembership().id;
-    const switchWorkspace = useSwitchWorkspace();
+    const [switchWorkspace] = useAction(useRuntime().auth.selectWorkspace);
     return (
         <>
             <Callout tone="amber" title={text.soleOwnerTitle} message={text.soleOwnerMessage} />

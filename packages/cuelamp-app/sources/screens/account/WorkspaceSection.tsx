@@ -3,18 +3,35 @@ import { ChoiceRow } from '@/components/ChoiceRow';
 import { Initials } from '@/components/Initials';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
+import { useAction } from '@/hooks/useAction';
 import { openScreen } from '@/navigation/navigate';
-import { useAuthState } from '@/runtime';
+import { useAuthState, useRuntime } from '@/runtime';
 import { useMembership } from '@/sync/WorkspaceProvider';
 import { accountText } from '@/text/account';
-import { useSwitchWorkspace } from './useSwitchWorkspace';
 
-export function WorkspaceSection() {
+interface WorkspaceSectionProps {
+    title?: string;
+    /** Called before any row's action. */
+    onSelect?(): void;
+}
+
+export function WorkspaceSection({ title, onSelect }: WorkspaceSectionProps) {
+    const { auth } = useRuntime();
     const memberships = useAuthState((state) => state.memberships);
     const openWorkspaceId = useMembership().id;
-    const switchWorkspace = useSwitchWorkspace();
+
+    const [switchWorkspace] = useAction(async (workspaceId: string) => {
+        onSelect?.();
+        if (workspaceId !== openWorkspaceId) await auth.selectWorkspace(workspaceId);
+    });
+
+    function openJoinScreen(): void {
+        onSelect?.();
+        openScreen('Join');
+    }
+
     return (
-        <Section title={memberships.length > 1 ? accountText.studios.switch : accountText.studios.title}>
+        <Section title={title}>
             {memberships.map(({ id, name, role }) => (
                 <ChoiceRow
                     key={id}
@@ -25,7 +42,7 @@ export function WorkspaceSection() {
                     onPress={() => switchWorkspace(id)}
                 />
             ))}
-            <Row title={accountText.studios.join} titleColor="blue" onPress={() => openScreen('Join')} />
+            <Row title={accountText.studios.join} titleColor="blue" onPress={openJoinScreen} />
         </Section>
     );
 }
