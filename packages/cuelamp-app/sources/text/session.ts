@@ -25,8 +25,8 @@ export const sessionText = {
         duration: (duration: string) => `Lasts ${duration}`,
     },
     conflict: {
-        bookedBy: (clientName: string) => `${clientName} has the room then.`,
-        withinBooking: 'Another session in this booking has the room then.',
+        bookedBy: (clientName: string, times = 'then') => `${clientName} has the room ${times}.`,
+        withinBooking: (times = 'then') => `Another session in this booking has the room ${times}.`,
         moveTo: (timeOrRoom: string) => `Move to ${timeOrRoom}`,
     },
     extend: {

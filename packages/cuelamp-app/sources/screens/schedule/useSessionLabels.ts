@@ -3,6 +3,7 @@ import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { useRecordsById } from '@/sync/useRecords';
 import { useMembership } from '@/sync/WorkspaceProvider';
 import { joinDetails } from '@/text/joinDetails';
+import { preventOrphan } from '@/text/preventOrphan';
 import { scheduleText } from '@/text/schedule';
 
 /** Names a session's room and engineer. It subscribes to two lists, so call it once per screen rather than per row. */
@@ -13,7 +14,8 @@ export function useSessionLabels() {
     const { formatDay, formatTimeRange } = useTimeFormat();
 
     function getRoomName({ roomId }: Pick<Slot, 'roomId'>): string | undefined {
-        return rooms.get(roomId)?.name;
+        const room = rooms.get(roomId);
+        return room && preventOrphan(room.name);
     }
 
     function getEngineerName({ engineerId }: Pick<Session, 'engineerId'>): string | undefined {

@@ -129,6 +129,6 @@ export function ExtendSection({ session }: { session: Session }) {
 }
 
 const styles = StyleSheet.create({
-    options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, margin: -4 },
+    options: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, margin: -4 },
     option: { flexGrow: 1 },
 });

@@ -36,12 +36,14 @@ export interface ConflictNoticeProps {
 /** Names the conflict of `slot` and suggests the nearest free time and free rooms. Renders nothing for a free slot. */
 export function ConflictNotice({ slot, bookedSlots, bounds, hasFixedStart, onSelect, children }: ConflictNoticeProps) {
     const { timezone } = useMembership();
-    const { formatDay, formatTimeRange } = useTimeFormat();
+    const { formatDay, formatTimeRange, uses24HourClock } = useTimeFormat();
     const now = useNow();
     const rooms = useBookableRooms();
     const conflict = findSlotConflict(slot, bookedSlots);
     if (!conflict) return null;
 
+    // The title always uses 24-hour times, so the message repeats them for a 12-hour device.
+    const conflictTimes = uses24HourClock ? undefined : formatTimeRange(conflict.start, conflict.end);
     const futureBounds = { start: getLater(bounds.start, now), end: bounds.end };
     const nearestSlot = hasFixedStart ? undefined : findNearestFreeSlot(slot, bookedSlots, futureBounds);
     const freeRooms = rooms.filter(({ id }) => !findSlotConflict({ ...slot, roomId: id }, bookedSlots));
@@ -58,8 +60,8 @@ export function ConflictNotice({ slot, bookedSlots, bounds, hasFixedStart, onSel
                 title={formatRoomConflict(conflict, timezone)}
                 message={
                     conflict.clientName
-                        ? sessionText.conflict.bookedBy(conflict.clientName)
-                        : sessionText.conflict.withinBooking
+                        ? sessionText.conflict.bookedBy(conflict.clientName, conflictTimes)
+                        : sessionText.conflict.withinBooking(conflictTimes)
                 }
             />
             <View>

@@ -23,15 +23,17 @@ export function TimelineTrack({ timeline, sessions, now, formatSlot, onSelectSes
     return (
         <View style={styles.track}>
             {bars.map(({ session, leftPercent, widthPercent }, index) => (
-                <View key={index} style={styles.bar(leftPercent, widthPercent)}>
-                    <SessionBlock
-                        session={session}
-                        now={now}
-                        slotLabel={formatSlot(session)}
-                        isNarrow={widthPercent < NARROW_BLOCK_PERCENT}
-                        onPress={() => onSelectSession(session.id)}
-                    />
-                </View>
+                <SessionBlock
+                    key={index}
+                    session={session}
+                    now={now}
+                    slotLabel={formatSlot(session)}
+                    style={[
+                        styles.bar(leftPercent, widthPercent),
+                        widthPercent < NARROW_BLOCK_PERCENT && styles.narrowBar,
+                    ]}
+                    onPress={() => onSelectSession(session.id)}
+                />
             ))}
             {nowPercent !== null && <View style={styles.nowMark(nowPercent)} />}
         </View>
@@ -45,6 +47,13 @@ const styles = StyleSheet.create((theme) => ({
         left: `${leftPercent}%`,
         width: `${widthPercent}%`,
     }),
+    // Extends the tap target beyond a block that is drawn narrower than the minimum.
+    narrowBar: {
+        boxSizing: 'content-box',
+        minWidth: theme.size.touchTarget - 2 * theme.space.lg,
+        marginLeft: -theme.space.lg,
+        paddingHorizontal: theme.space.lg,
+    },
     nowMark: (leftPercent: number) => ({
         position: 'absolute',
         top: -4,
