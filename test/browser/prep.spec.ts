@@ -30,7 +30,7 @@ test('an empty workspace gets to two finished checklists by the screens alone', 
         /Set up the templates/,
         'Use the starter list',
     );
-    await page.getByRole('radio', { name: 'Close-out' }).click();
+    await clickButtons(page, 'Set up the close-out list');
     await expect(getVisibleText(page, 'No close-out template yet')).toBeVisible();
     await clickButtons(page, 'Use the starter list', 'Back');
 

@@ -61,10 +61,12 @@ test('the on-shift list says how old it is while offline', async ({ server, open
     await expect(page.getByText('Offline. This list is from 12:00, under a minute ago.')).toBeVisible();
 });
 
-test('an empty studio leads its owner to the first steps', async ({ studio, openApp }) => {
+test('the owner of an empty studio adds the first room from Today', async ({ studio, openApp }) => {
     const page = await openApp(studio.owner);
 
     await page.getByRole('button', { name: /Add a room/ }).click();
+    await page.getByLabel('Room name').fill('Live room');
+    await page.getByRole('button', { name: 'Save' }).click();
 
-    await expect(page).toHaveURL(/\/rooms$/);
+    await expect(page.getByText('1 of 3 done')).toBeVisible();
 });

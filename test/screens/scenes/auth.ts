@@ -16,6 +16,9 @@ export const scenes: Scene[] = [
         path: async (sample) => `/join?code=${await waitForMailedCode(sample, SAMPLE_INVITED_EMAIL)}`,
     },
     { name: 'forgot-password', viewer: 'signedOut', path: '/forgot-password' },
+    { name: 'reset-password', viewer: 'signedOut', path: '/reset-password?code=unchecked-until-submit' },
+    { name: 'single-sign-on-refused', viewer: 'signedOut', path: '/single-sign-on?error=invalid_state' },
+    { name: 'server-address', viewer: 'signedOut', path: '/server' },
     {
         name: 'studio-picker',
         viewer: 'signedOut',

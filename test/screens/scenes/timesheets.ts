@@ -6,6 +6,7 @@ const buildLastWeekPath: Scene['path'] = async ({ today }) => `/timesheets?week=
 export const scenes: Scene[] = [
     { name: 'my-hours', viewer: 'engineer', path: '/timesheets' },
     { name: 'team', viewer: 'manager', path: '/timesheets' },
+    { name: 'member', viewer: 'manager', path: async ({ staff }) => `/timesheets/${staff.secondEngineer.memberId}` },
     { name: 'plan', viewer: 'manager', path: '/timesheets?view=plan' },
     {
         name: 'plan-shift',
@@ -26,7 +27,7 @@ export const scenes: Scene[] = [
         name: 'review-request',
         viewer: 'manager',
         path: '/timesheets',
-        prepare: (page) => page.getByRole('button', { name: /Theo Lindqvist.*Waiting/ }).click(),
+        prepare: (page) => page.getByRole('button', { name: 'Theo Lindqvist' }).first().click(),
     },
     {
         name: 'export',

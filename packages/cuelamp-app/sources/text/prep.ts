@@ -46,6 +46,7 @@ export const prepText = {
         itemCount: (itemCount: number) => formatCount(itemCount, 'item'),
         footer: 'Every session gets a copy. Lists that someone has already started stay as they are.',
         setUp: 'Set up the templates',
+        setUpKind: { arrival: 'Set up the arrival list', closeout: 'Set up the close-out list' },
         setUpHint: 'Give every session its checklists',
         askManager: 'An owner or manager can set up a template for every session.',
         emptyTitles: { arrival: 'No arrival template yet', closeout: 'No close-out template yet' },

@@ -11,6 +11,7 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { useAction } from '@/hooks/useAction';
+import { setScreenParams } from '@/navigation/navigate';
 import { useRecords } from '@/sync/useRecords';
 import { useSubmitEdit } from '@/sync/useSubmitEdit';
 import { commonText } from '@/text/common';
@@ -24,6 +25,10 @@ export function TemplatesScreen(params: { kind?: string }) {
     const submitEdit = useSubmitEdit();
     const templates = useRecords(checklistTemplateList, {});
     const items = templates.items.find((template) => template.kind === kind)?.items ?? [];
+    const otherKind = kind === 'arrival' ? 'closeout' : 'arrival';
+    const hasOtherTemplate = templates.items.some(
+        (template) => template.kind === otherKind && template.items.length > 0,
+    );
     /** Open for a new item when `editedItem` is absent. */
     const [sheet, setSheet] = useState<{ editedItem?: string }>();
     const editedItem = sheet?.editedItem;
@@ -82,6 +87,13 @@ export function TemplatesScreen(params: { kind?: string }) {
                         </Section>
                         <Button variant="secondary" label={templateText.writeOwn} onPress={openNewItemSheet} />
                     </>
+                )}
+                {items.length > 0 && !hasOtherTemplate && (
+                    <Button
+                        variant="secondary"
+                        label={templateText.setUpKind[otherKind]}
+                        onPress={() => setScreenParams<'ChecklistTemplates'>({ kind: otherKind })}
+                    />
                 )}
             </ReadState>
             {sheet && (

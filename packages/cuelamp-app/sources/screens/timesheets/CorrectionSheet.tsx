@@ -22,6 +22,7 @@ import { useMembership } from '@/sync/WorkspaceProvider';
 import { timesheetsText } from '@/text/timesheets';
 import { CorrectionBadge } from './CorrectionBadge';
 import { CorrectionDetails } from './CorrectionDetails';
+import { useShiftFormat } from './useShiftFormat';
 
 const text = timesheetsText.corrections;
 const declineFormSchema = shiftCorrectionDeclineEdit.input.pick({ reason: true });
@@ -30,6 +31,7 @@ const declineFormSchema = shiftCorrectionDeclineEdit.input.pick({ reason: true }
 export function CorrectionSheet({ correctionId: id, onClose }: { correctionId: string; onClose(): void }) {
     const membership = useMembership();
     const submitEdit = useSubmitEdit();
+    const { getMemberName } = useShiftFormat();
     const correctionRead = useRecord(shiftCorrectionType, id);
     const correction = correctionRead.record;
     const isWaiting = correction?.status === 'pending';
@@ -64,6 +66,7 @@ export function CorrectionSheet({ correctionId: id, onClose }: { correctionId: s
     return (
         <Sheet
             title={correction?.shiftId === null ? text.missedShift : text.correction}
+            subtitle={correction && getMemberName(correction.memberId)}
             accessory={correction && <CorrectionBadge status={correction.status} />}
             isDirty={isWaiting && declineForm.isDirty}
             onClose={onClose}

@@ -30,7 +30,7 @@ function CorrectionRow({ correction, showsMember, onPress }: CorrectionRowProps)
             subtitle={
                 requestedTimes && joinDetails(formatShiftDay(requestedTimes.clockIn), formatShiftTimes(requestedTimes))
             }
-            trailing={<CorrectionBadge status={correction.status} />}
+            trailing={!showsMember && <CorrectionBadge status={correction.status} />}
             isPending={isPending(correction.id)}
             onPress={onPress}
         />
@@ -40,6 +40,7 @@ function CorrectionRow({ correction, showsMember, onPress }: CorrectionRowProps)
 interface CorrectionsSectionProps {
     title: string;
     corrections: ShiftCorrection[];
+    /** For the review list, where every request is waiting and so has no status badge. */
     showsMember?: boolean;
 }
 

@@ -6,10 +6,9 @@ import {
     type HistoryEntry,
     type Shift,
 } from '@cuelamp/core';
-import { View } from 'react-native';
-import { AppText } from '@/components/AppText';
 import { Callout } from '@/components/Callout';
 import { ReadState } from '@/components/ReadState';
+import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { useEndpoint } from '@/sync/useEndpoint';
@@ -23,7 +22,7 @@ const text = timesheetsText.history;
 const shiftHistoryEndpoint = createHistoryEndpoint(shiftType);
 const PUNCH_LABELS = { [shiftClockInEdit.name]: text.clockedIn, [shiftClockOutEdit.name]: text.clockedOut };
 
-function HistoryLine({
+function HistoryRow({
     entry: { editName, summary, memberId, editedAt, before, after },
 }: {
     entry: HistoryEntry<Shift>;
@@ -31,20 +30,14 @@ function HistoryLine({
     const { formatDayAndTime } = useTimeFormat();
     const { getMemberName, formatShiftDay, formatShiftTimes } = useShiftFormat();
     const punchLabel = PUNCH_LABELS[editName];
+    const attribution = joinDetails(memberId && getMemberName(memberId), formatDayAndTime(editedAt));
+    const previousTimes =
+        before && !punchLabel && text.previousTimes(formatShiftDay(before.clockIn), formatShiftTimes(before));
     return (
-        <View accessible>
-            <AppText variant="detail">
-                {punchLabel && after ? `${punchLabel} ${text.sources[after.source]}` : (summary ?? text.otherChange)}
-            </AppText>
-            {before && !punchLabel ? (
-                <AppText variant="detail" color="amber">
-                    {text.previousTimes(formatShiftDay(before.clockIn), formatShiftTimes(before))}
-                </AppText>
-            ) : null}
-            <AppText variant="caption" color="secondary">
-                {joinDetails(memberId && getMemberName(memberId), formatDayAndTime(editedAt))}
-            </AppText>
-        </View>
+        <Row
+            title={punchLabel && after ? `${punchLabel} ${text.sources[after.source]}` : (summary ?? text.otherChange)}
+            subtitle={previousTimes ? `${previousTimes}\n${attribution}` : attribution}
+        />
     );
 }
 
@@ -63,10 +56,10 @@ export function ShiftHistory({ shiftId, isQueued }: { shiftId: string; isQueued:
     }
     if (entries.length === 0 && !history.isLoading) return null;
     return (
-        <Section title={text.title} isPadded>
+        <Section title={text.title}>
             <ReadState reads={[history]}>
                 {entries.map((entry) => (
-                    <HistoryLine key={entry.revision} entry={entry} />
+                    <HistoryRow key={entry.revision} entry={entry} />
                 ))}
             </ReadState>
         </Section>

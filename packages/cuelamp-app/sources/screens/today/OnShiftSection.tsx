@@ -7,7 +7,6 @@ import {
     isOwnerOrManager,
     memberList,
     MINUTE_MS,
-    roomList,
 } from '@cuelamp/core';
 import { ReadState } from '@/components/ReadState';
 import { Row } from '@/components/Row';
@@ -20,6 +19,7 @@ import { useConnectionState } from '@/sync/useSyncState';
 import { useMembership } from '@/sync/WorkspaceProvider';
 import { joinDetails } from '@/text/joinDetails';
 import { todayText } from '@/text/today';
+import { useSessionLabels } from '../schedule/useSessionLabels';
 import { OnShiftRow } from './OnShiftRow';
 import type { TodaySectionProps } from './TodaySheet';
 import { useOpenShifts } from './useOpenShifts';
@@ -46,7 +46,7 @@ export function OnShiftSection({ onOpenSheet }: TodaySectionProps) {
     const membership = useMembership();
     const openShifts = useOpenShifts();
     const members = useRecordsById(memberList);
-    const rooms = useRecordsById(roomList);
+    const { getRoomName } = useSessionLabels();
     const now = useNow();
     const ageNote = useListAgeNote(openShifts.updatedAtMs);
     const runningSessions = useTodaySessions().items.filter(
@@ -68,7 +68,7 @@ export function OnShiftSection({ onOpenSheet }: TodaySectionProps) {
                     if (!member) return null;
                     const roomNames = runningSessions
                         .filter(({ engineerId }) => engineerId === member.id)
-                        .map(({ roomId }) => rooms.get(roomId)?.name);
+                        .map(getRoomName);
                     const canOpen = isOwnerOrManager(membership) || member.id === membership.memberId;
                     return (
                         <OnShiftRow

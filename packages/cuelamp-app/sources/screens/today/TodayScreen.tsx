@@ -32,7 +32,7 @@ function CompactLayout({ isManager, ...sectionProps }: LayoutProps) {
         <>
             <ClockCard {...sectionProps} />
             <RefusedClockInsSection />
-            {isManager && <FirstStepsSection />}
+            {isManager && <FirstStepsSection {...sectionProps} />}
             {isManager && <AttentionSection {...sectionProps} />}
             <OnShiftSection {...sectionProps} />
             {isManager && <DueLaterSection {...sectionProps} />}
@@ -53,7 +53,7 @@ function WideLayout({ isManager, ...sectionProps }: LayoutProps) {
                     {isManager && <DueLaterSection {...sectionProps} />}
                 </Stack>
                 <Stack gap="lg" style={styles.column}>
-                    {isManager && <FirstStepsSection />}
+                    {isManager && <FirstStepsSection {...sectionProps} />}
                     {isManager && <AttentionSection {...sectionProps} />}
                     <OnShiftSection {...sectionProps} />
                 </Stack>

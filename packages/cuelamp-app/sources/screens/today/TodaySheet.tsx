@@ -1,10 +1,13 @@
+import { RoomSheet } from '../rooms/RoomSheet';
 import { SessionSheet } from '../schedule/SessionSheet';
+import { InviteSheet } from '../team/InviteSheet';
 import { CorrectionSheet } from '../timesheets/CorrectionSheet';
 import { ShiftSheet } from '../timesheets/ShiftSheet';
 import { ArrivalSheet } from './ArrivalSheet';
 import type { Arrival } from './useArrivals';
 
 export type SheetTarget =
+    | { kind: 'newRoom' | 'invitation' }
     | { kind: 'shift'; shiftId: string }
     | { kind: 'correction'; correctionId: string }
     | { kind: 'arrival'; arrival: Arrival }
@@ -17,6 +20,10 @@ export interface TodaySectionProps {
 
 export function TodaySheet({ target, onClose }: { target: SheetTarget; onClose(): void }) {
     switch (target.kind) {
+        case 'newRoom':
+            return <RoomSheet onClose={onClose} />;
+        case 'invitation':
+            return <InviteSheet onClose={onClose} />;
         case 'shift':
             return <ShiftSheet shiftId={target.shiftId} onClose={onClose} />;
         case 'correction':
