@@ -86,7 +86,7 @@ test('an extension skips the hour that the clocks skip', async ({ studio, openAp
     await expect(sheet.getByText('02:30 doesn’t exist that day')).toBeVisible();
     await clickButton(sheet, /\+30/);
 
-    await expect(sheet.getByText('Now Room A · Sun, Mar 14 · 00:15–03:15')).toBeVisible();
+    await expect(sheet.getByText('Changed to Room A · Sun, Mar 14 · 00:15–03:15')).toBeVisible();
 });
 
 test("a phone in Los Angeles shows the studio's time and names the zone", async ({ studio, openApp }) => {

@@ -30,7 +30,7 @@ export function CompactHeader({
     return (
         <View style={styles.compactHeader}>
             <View style={styles.compactBar}>
-                <View style={styles.side}>
+                <View style={[styles.side, styles.shrinkableSide]}>
                     {hasBackButton ? (
                         backButton
                     ) : (
@@ -53,7 +53,7 @@ export function CompactHeader({
                         <ConnectionStatus subtitle={subtitle} />
                     </View>
                 </View>
-                <View style={[styles.side, styles.endSide]}>{actions}</View>
+                <View style={[styles.side, actions ? styles.endSide : styles.shrinkableSide]}>{actions}</View>
             </View>
             {toolbar ? (
                 <Stack gap="sm" style={styles.compactToolbar}>
@@ -101,9 +101,11 @@ const styles = StyleSheet.create((theme, runtime) => ({
     },
     compactBar: { flexDirection: 'row', alignItems: 'center', minHeight: 54, paddingHorizontal: theme.space.xs },
     side: { width: 2 * theme.size.touchTarget, flexDirection: 'row' },
+    // Gives up its unused width before a long title is truncated.
+    shrinkableSide: { flexShrink: 1_000_000, minWidth: theme.size.touchTarget },
     endSide: { justifyContent: 'flex-end' },
     mark: { paddingLeft: theme.space.md },
-    compactTitles: { flex: 1, alignItems: 'center' },
+    compactTitles: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
     compactTitle: { maxWidth: '100%' },
     compactToolbar: { paddingHorizontal: theme.space.lg, paddingBottom: theme.space.md },
     wideHeader: { paddingTop: runtime.insets.top + theme.space.xl },

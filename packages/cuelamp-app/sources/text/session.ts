@@ -40,7 +40,7 @@ export const sessionText = {
         freeAfter: (time: string) => `Room free after ${time}`,
         freeFor: (duration: string) => `Room free for ${duration} more`,
         nextStartsAtEnd: (time: string) => `Next session starts at ${time}`,
-        result: (slot: string) => `Now ${slot}`,
+        result: (slot: string) => `Changed to ${slot}`,
     },
     cancel: {
         action: 'Cancel session',

@@ -59,7 +59,7 @@ export const timesheetsText = {
         clockOutDate: 'Clock-out date',
         clockOutTime: 'Clock-out time',
         reason: 'Reason',
-        reasonHint: 'Kept in the shift’s history.',
+        reasonHint: 'Required, and kept in the shift’s history.',
         sendRequest: 'Send request',
         saved: 'Shift saved',
         voidedToast: 'Shift voided',

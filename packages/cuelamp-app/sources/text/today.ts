@@ -12,7 +12,7 @@ export const todayText = {
     timerLabel: (duration: string) => `On shift for ${duration}`,
     nobodyOnShift: 'Nobody is clocked in',
     upNext: 'Up next',
-    nothingBooked: 'Nothing is booked yet',
+    nothingBooked: 'No upcoming sessions',
     forgotClockOut: 'Forgot to clock out?',
     correctShift: 'Correct it',
     yourShift: 'Your shift',
@@ -51,6 +51,7 @@ export const todayText = {
     absence: {
         clockIn: 'Clock them in',
         clockInHint: 'They’re here and forgot',
+        clockInReason: 'Forgot to clock in',
         changePlan: 'Change the plan',
         changePlanHint: 'Move the shift, hand it over or remove it',
         reassign: 'Assign another engineer',

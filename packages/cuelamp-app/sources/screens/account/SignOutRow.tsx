@@ -4,7 +4,7 @@ import { Row } from '@/components/Row';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/runtime';
 import { useRecords } from '@/sync/useRecords';
-import { useQueueState } from '@/sync/useSyncState';
+import { useCountQueuedEdits } from '@/sync/useSyncState';
 import { useMembership } from '@/sync/WorkspaceProvider';
 import { accountText } from '@/text/account';
 
@@ -13,10 +13,11 @@ const text = accountText.signOut;
 export function SignOutRow() {
     const { auth } = useRuntime();
     const { memberId } = useMembership();
-    const waitingEditCount = useQueueState(({ edits }) => edits.length);
+    const countQueuedEdits = useCountQueuedEdits();
     const isOnShift = useRecords(shiftList, { open: true }).items.some((shift) => shift.memberId === memberId);
 
     const [signOut] = useAction(async () => {
+        const waitingEditCount = await countQueuedEdits();
         const warnings = [
             waitingEditCount > 0 && text.waitingEdits(waitingEditCount),
             isOnShift && text.runningShift,

@@ -10,12 +10,13 @@ import { useShiftFormat } from './useShiftFormat';
 interface ShiftAddSheetProps {
     memberId: string;
     initialTimes: ShiftTimes;
+    initialReason?: string;
     onSaved?(): Promise<unknown>;
     onClose(): void;
 }
 
 /** An owner or a manager adds the shift. Anyone else requests it. */
-export function ShiftAddSheet({ memberId, initialTimes, onSaved, onClose }: ShiftAddSheetProps) {
+export function ShiftAddSheet({ memberId, initialTimes, initialReason, onSaved, onClose }: ShiftAddSheetProps) {
     const submitEdit = useSubmitEdit();
     const { getMemberName } = useShiftFormat();
     const isRequest = !shiftAddEdit.isAllowed(useMembership());
@@ -32,6 +33,7 @@ export function ShiftAddSheet({ memberId, initialTimes, onSaved, onClose }: Shif
             title={isRequest ? timesheetsText.shift.requestMissed : addTitle}
             subtitle={getMemberName(memberId)}
             initialTimes={initialTimes}
+            initialReason={initialReason}
             canStayOpen={!isRequest}
             isRequest={isRequest}
             onSubmit={saveShift}

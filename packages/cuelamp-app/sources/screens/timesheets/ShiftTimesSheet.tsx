@@ -24,6 +24,7 @@ interface ShiftTimesSheetProps {
     title: string;
     subtitle?: string;
     initialTimes: ShiftTimes;
+    initialReason?: string;
     /** Offers to leave the shift without a clock-out. */
     canStayOpen: boolean;
     /** The times go to a manager for approval. */
@@ -35,6 +36,7 @@ interface ShiftTimesSheetProps {
 export function ShiftTimesSheet({
     title,
     subtitle,
+    initialReason = '',
     canStayOpen,
     isRequest,
     onSubmit,
@@ -47,7 +49,7 @@ export function ShiftTimesSheet({
     const [initialTimes] = useState(props.initialTimes);
     const { control, getValues, setValue, submit, isSubmitting, isDirty, formError } = useSubmitForm({
         schema: shiftTimesFormSchema,
-        defaultValues: toShiftTimesValues(initialTimes, now, timezone),
+        defaultValues: { ...toShiftTimesValues(initialTimes, now, timezone), reason: initialReason },
         async onSubmit(values) {
             await onSubmit(resolveShiftTimes(values, initialTimes, timezone), values.reason);
             onClose();

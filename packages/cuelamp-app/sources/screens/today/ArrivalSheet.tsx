@@ -23,7 +23,14 @@ export function ArrivalSheet({ arrival, onClose }: { arrival: Arrival; onClose()
 
     if (step === 'clockIn') {
         const initialTimes = { clockIn: arrival.start, clockOut: null };
-        return <ShiftAddSheet memberId={arrival.memberId} initialTimes={initialTimes} onClose={onClose} />;
+        return (
+            <ShiftAddSheet
+                memberId={arrival.memberId}
+                initialTimes={initialTimes}
+                initialReason={text.clockInReason}
+                onClose={onClose}
+            />
+        );
     }
     if (step === 'change') {
         return arrival.isPlanned ? (

@@ -15,7 +15,7 @@ import { useTodaySessions } from './useTodaySessions';
 const STATE_ICONS = {
     in_progress: { icon: 'radio-button-on', iconColor: 'red' },
     held: { icon: 'time-outline', iconColor: 'amber' },
-    free: { icon: 'radio-button-off', iconColor: 'secondary' },
+    free: { icon: 'mic-outline', iconColor: 'secondary' },
 } as const satisfies Record<RoomState['kind'], object>;
 
 /** Each room's current state, for layouts too narrow for the room board. */
