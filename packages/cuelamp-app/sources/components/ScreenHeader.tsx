@@ -30,7 +30,7 @@ export function CompactHeader({
     return (
         <View style={styles.compactHeader}>
             <View style={styles.compactBar}>
-                <View style={[styles.side, styles.shrinkableSide]}>
+                <View style={styles.side(Boolean(actions))}>
                     {hasBackButton ? (
                         backButton
                     ) : (
@@ -53,7 +53,7 @@ export function CompactHeader({
                         <ConnectionStatus subtitle={subtitle} />
                     </View>
                 </View>
-                <View style={[styles.side, actions ? styles.endSide : styles.shrinkableSide]}>{actions}</View>
+                <View style={[styles.side(Boolean(actions)), styles.endSide]}>{actions}</View>
             </View>
             {toolbar ? (
                 <Stack gap="sm" style={styles.compactToolbar}>
@@ -100,12 +100,11 @@ const styles = StyleSheet.create((theme, runtime) => ({
         backgroundColor: theme.colors.card,
     },
     compactBar: { flexDirection: 'row', alignItems: 'center', minHeight: 54, paddingHorizontal: theme.space.xs },
-    side: { width: 2 * theme.size.touchTarget, flexDirection: 'row' },
-    // Gives up its unused width before a long title is truncated.
-    shrinkableSide: { flexShrink: 1_000_000, minWidth: theme.size.touchTarget },
+    // Both sides are equally wide, so that the title stays centered.
+    side: (hasActions: boolean) => ({ width: (hasActions ? 2 : 1) * theme.size.touchTarget, flexDirection: 'row' }),
     endSide: { justifyContent: 'flex-end' },
     mark: { paddingLeft: theme.space.md },
-    compactTitles: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
+    compactTitles: { flex: 1, alignItems: 'center' },
     compactTitle: { maxWidth: '100%' },
     compactToolbar: { paddingHorizontal: theme.space.lg, paddingBottom: theme.space.md },
     wideHeader: { paddingTop: runtime.insets.top + theme.space.xl },

@@ -1,5 +1,13 @@
 import { formatCount } from '@cuelamp/core';
 
+const MAX_NAME_LENGTH = 32;
+
+/** Keeps a long name from pushing the end of its sentence out of view. */
+function truncateName(name: string): string {
+    const characters = [...name];
+    return characters.length > MAX_NAME_LENGTH ? `${characters.slice(0, MAX_NAME_LENGTH).join('').trimEnd()}…` : name;
+}
+
 export const todayText = {
     clockIn: 'Clock in',
     clockOut: 'Clock out',
@@ -36,16 +44,16 @@ export const todayText = {
         assign: 'Assign',
         resolve: 'Resolve',
         openChecklist: 'Open',
-        longShift: (name: string, duration: string) => `${name} has been on for ${duration}`,
+        longShift: (name: string, duration: string) => `${truncateName(name)} has been on for ${duration}`,
         clockedIn: (time: string) => `Clocked in ${time}`,
-        absent: (name: string) => `${name} hasn’t clocked in`,
+        absent: (name: string) => `${truncateName(name)} hasn’t clocked in`,
         dueAt: (time: string, duration: string) => `Due ${time} · ${duration} late`,
-        correction: (name: string) => `${name} asks for a correction`,
-        missedShift: (name: string) => `${name} reports a missed shift`,
+        correction: (name: string) => `${truncateName(name)} asks for a correction`,
+        missedShift: (name: string) => `${truncateName(name)} reports a missed shift`,
         requestedAt: (time: string) => `Asked ${time}`,
-        unassigned: (clientName: string) => `${clientName} has no engineer`,
-        unprepared: (clientName: string) => `Prep for ${clientName} isn’t done`,
-        roomAt: (roomName: string, time: string) => `${roomName} at ${time}`,
+        unassigned: (clientName: string) => `${truncateName(clientName)} has no engineer`,
+        unprepared: (clientName: string) => `Prep for ${truncateName(clientName)} isn’t done`,
+        roomAt: (roomName: string, time: string) => `${truncateName(roomName)} at ${time}`,
     },
 
     absence: {

@@ -54,8 +54,15 @@ export function SheetContent({ title, subtitle, accessory, children, ...closePro
 
 const styles = StyleSheet.create((theme, runtime) => ({
     content: { paddingHorizontal: theme.space.lg, paddingBottom: runtime.insets.bottom + theme.space.xl },
-    header: { paddingLeft: theme.space.xs, marginRight: -8, marginBottom: -4 },
-    summary: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: theme.space.sm },
+    header: { alignItems: 'flex-start', paddingLeft: theme.space.xs, marginRight: -8, marginBottom: -4 },
+    summary: {
+        flex: 1,
+        alignSelf: 'center',
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        gap: theme.space.sm,
+    },
     // The accessory wraps under the titles where it would leave them less than this width.
     titles: { flexGrow: 1, flexShrink: 1, flexBasis: 170 * runtime.fontScale },
 }));

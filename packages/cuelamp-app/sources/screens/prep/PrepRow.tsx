@@ -51,6 +51,7 @@ export function PrepRow({ entry, roomName, now }: { entry: PrepEntry; roomName: 
     return (
         <Row
             title={session.clientName}
+            maxTitleLines={2}
             subtitle={joinDetails(
                 showsDate && formatDay(startDate),
                 formatTimeRange(session.start, session.end),

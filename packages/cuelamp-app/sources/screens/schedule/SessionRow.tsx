@@ -24,6 +24,7 @@ export function SessionRow({ session, now, details, listDate, isTitledByDate, is
     return (
         <Row
             title={isTitledByDate ? formatDay(startDate) : session.clientName}
+            maxTitleLines={2}
             subtitle={joinDetails(
                 !isTitledByDate && startDate !== listDate && formatDay(startDate),
                 formatTimeRange(session.start, session.end),

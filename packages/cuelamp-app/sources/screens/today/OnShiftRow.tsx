@@ -29,6 +29,7 @@ export function OnShiftRow({ shift, member, roomNames, ...rowProps }: OnShiftRow
             {...rowProps}
             leading={<Initials id={member.id} name={member.displayName} />}
             title={member.displayName}
+            maxTitleLines={2}
             subtitle={joinDetails(
                 ROLE_LABELS[member.role],
                 todayText.sinceInline(formatDayAndTime(shift.clockIn)),
