@@ -17,7 +17,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
             <View style={styles.iconCircle}>
                 <Icon name={icon} size={28} color="secondary" />
             </View>
-            <AppText variant="strong" align="center">
+            <AppText variant="strong" align="center" style={styles.title}>
                 {title}
             </AppText>
             {message ? (
@@ -45,6 +45,7 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: 28,
         backgroundColor: theme.colors.divider,
     },
+    title: { maxWidth: '100%' },
     message: { maxWidth: 320 },
     action: { marginTop: theme.space.md, minWidth: 200 },
 }));

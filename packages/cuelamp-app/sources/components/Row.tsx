@@ -10,7 +10,7 @@ import { Tappable } from './Tappable';
 export interface RowProps {
     title: string;
     titleColor?: ColorName;
-    /** Defaults to 3 for a row with a chevron, and otherwise to no limit. */
+    /** Defaults to 3 for a row that opens something, and otherwise to no limit. */
     maxTitleLines?: number;
     subtitle?: string;
     icon?: IconName;
@@ -59,7 +59,10 @@ export function Row(props: RowProps) {
             <View style={styles.body(Boolean(subtitle), Boolean(action))}>
                 <View style={styles.details}>
                     <View style={styles.texts}>
-                        <AppText color={titleColor} numberOfLines={props.maxTitleLines ?? (hasChevron ? 3 : undefined)}>
+                        <AppText
+                            color={titleColor}
+                            numberOfLines={props.maxTitleLines ?? (onPress && !selection ? 3 : undefined)}
+                        >
                             {title}
                         </AppText>
                         {subtitle ? (
