@@ -13,20 +13,20 @@ type RecurringExpense = [
 
 const MONTH_COUNT = 6;
 
-function repeatMonthly(cents: number): number[] {
+function repeatAmount(cents: number): number[] {
     return Array.from({ length: MONTH_COUNT }, () => cents);
 }
 
 const RECURRING_EXPENSES: RecurringExpense[] = [
-    ['Harbor Lane Properties', 'Rent', 1, repeatMonthly(280_000)],
-    ['Waveform Audio Software', 'Software', 2, repeatMonthly(9900)],
+    ['Harbor Lane Properties', 'Rent', 1, repeatAmount(280_000)],
+    ['Waveform Audio Software', 'Software', 2, repeatAmount(9900)],
     ['City Power', 'Utilities', 3, [38_655, 41_210, 36_482, 33_907, 39_764, 42_318]],
     ['Corner Roasters', 'Hospitality', 5, [4620, 5180, 3895, 4760, 5240, 4410]],
     ['Ines Calloway', 'Contractors', 7, [45_000, 75_000, 60_000, 90_000, 52_500, 67_500]],
-    ['Metro Fiber', 'Utilities', 9, repeatMonthly(12_999)],
+    ['Metro Fiber', 'Utilities', 9, repeatAmount(12_999)],
     ['Cable Barn', 'Supplies', 11, [8735, 12_460, 0, 6415, 15_890, 7325]],
-    ['Keystone Mutual', 'Insurance', 12, repeatMonthly(24_500)],
-    ['Brightside Cleaning', 'Contractors', 14, repeatMonthly(32_000)],
+    ['Keystone Mutual', 'Insurance', 12, repeatAmount(24_500)],
+    ['Brightside Cleaning', 'Contractors', 14, repeatAmount(32_000)],
     ['Okada Piano Service', 'Repairs', 16, [16_500, 16_500, 0, 16_500, 34_000, 16_500]],
     ['Northline Pro Audio', 'Equipment', 18, [64_900, 89_900, 129_500, 37_800, 54_900, 71_250]],
     ['Dockside Grocery', 'Hospitality', 20, [9244, 11_873, 8416, 10_259, 7731, 9508]],

@@ -163,11 +163,14 @@ function addInvoice(
 export async function loadSampleMoney(studio: SampleStudio): Promise<void> {
     const rooms = await studio.read(findRecords(roomType, {}));
     const sessions = await studio.read(
-        findRecords(
-            sessionType,
-            { status: 'confirmed', end: { lt: addMilliseconds(studio.now, -BILLING_DELAY_DAYS * DAY_MS) } },
-            { orderBy: { field: 'start', direction: 'asc' } },
-        ),
+        findRecords(sessionType, {
+            status: 'confirmed',
+            end: { lt: addMilliseconds(studio.now, -BILLING_DELAY_DAYS * DAY_MS) },
+        }),
+    );
+    // The database orders equal start times by id, which is random.
+    sessions.sort(
+        (left, right) => left.start.localeCompare(right.start) || left.clientName.localeCompare(right.clientName),
     );
     const ledger = await createLedger(studio);
     for (const [sessionIndex, time] of listUnbilledTime(sessions, []).entries()) {

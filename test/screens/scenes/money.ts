@@ -21,6 +21,7 @@ function createButtonClick(name: string | RegExp) {
 const partialPath = createInvoicePath({ status: 'partial' });
 const overduePath = createInvoicePath({ status: 'sent' });
 const editorPath = createInvoicePath({ status: 'draft' }, ({ id }) => `/invoices/${id}/edit`);
+const newInvoicePath = createInvoicePath({ status: 'void' }, ({ bookingId }) => `/bookings/${bookingId}/new-invoice`);
 const billingPath = createInvoicePath({ status: 'void' }, ({ bookingId }) => `/bookings/${bookingId}/billing`);
 
 export const scenes: Scene[] = [
@@ -39,6 +40,7 @@ export const scenes: Scene[] = [
         path: createInvoicePath({ status: 'draft' }),
         prepare: createButtonClick('Send invoice'),
     },
+    { name: 'new-invoice', viewer: 'manager', path: newInvoicePath },
     { name: 'editor', viewer: 'manager', path: editorPath },
     { name: 'unbilled', viewer: 'manager', path: '/money/unbilled' },
     { name: 'booking-billing', viewer: 'manager', path: billingPath },

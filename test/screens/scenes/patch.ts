@@ -6,7 +6,7 @@ const { roomId, getDeviceId, getPortId } = ROOM_A_GEAR;
 const PREAMP_PATH = `/patch/devices/${getDeviceId('Preamp rack')}`;
 const PORT_PATH = `/patch/ports/${getPortId('Preamp rack · Mic 1')}`;
 
-function clickButton(name: string | RegExp) {
+function createButtonClick(name: string | RegExp) {
     return (page: Page) => page.getByRole('button', { name }).first().click();
 }
 
@@ -14,7 +14,7 @@ export const scenes: Scene[] = [
     { name: 'room', viewer: 'assistant', path: '/patch' },
     { name: 'empty', viewer: 'emptyStudioOwner', path: '/patch' },
     { name: 'device', viewer: 'assistant', path: PREAMP_PATH },
-    { name: 'device-options', viewer: 'assistant', path: PREAMP_PATH, prepare: clickButton('Device options') },
+    { name: 'device-options', viewer: 'assistant', path: PREAMP_PATH, prepare: createButtonClick('Device options') },
     {
         name: 'add-device',
         viewer: 'assistant',
@@ -22,16 +22,17 @@ export const scenes: Scene[] = [
         prepare: (page) => page.getByRole('radio', { name: 'Patchbay' }).click(),
     },
     { name: 'picker', viewer: 'assistant', path: PORT_PATH },
-    { name: 'edit-port', viewer: 'assistant', path: PORT_PATH, prepare: clickButton('Edit port') },
+    { name: 'edit-port', viewer: 'assistant', path: PORT_PATH, prepare: createButtonClick('Edit port') },
+    { name: 'pair', viewer: 'assistant', path: `${PORT_PATH}/pair` },
     { name: 'signal-path', viewer: 'frontdesk', path: `${PORT_PATH}/path` },
     {
         name: 'run',
         viewer: 'assistant',
         path: `${PREAMP_PATH}/run`,
         async prepare(page) {
-            await clickButton(/^Line 1 /)(page);
+            await createButtonClick(/^Line 1 /)(page);
             await page.getByRole('searchbox').fill('interface');
-            await clickButton(/^Line 2 /)(page);
+            await createButtonClick(/^Line 2 /)(page);
         },
     },
     { name: 'saved', viewer: 'engineer', path: `/patch/rooms/${roomId}/saved` },
@@ -40,7 +41,7 @@ export const scenes: Scene[] = [
         viewer: 'engineer',
         path: `/patch/rooms/${roomId}/saved`,
         async prepare(page) {
-            await clickButton('Save current patch')(page);
+            await createButtonClick('Save current patch')(page);
             await page.getByRole('radio', { name: 'Session' }).click();
         },
     },

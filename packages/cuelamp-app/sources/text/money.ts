@@ -40,6 +40,7 @@ export const moneyText = {
         noMatch: 'No matching invoices',
         noMatchHint: 'Try part of the client’s name, or the invoice number.',
         searchAll: 'Search all invoices',
+        unsentDrafts: 'Drafts not sent yet',
     },
 
     invoice: {
@@ -103,7 +104,7 @@ export const moneyText = {
         noInvoices: 'No invoices to show for this booking',
         createInvoice: 'Create invoice',
         missing: 'This booking isn’t available',
-        pickerTitle: 'Choose a booking',
+        pickerTitle: 'Bill a booking',
         pickerSearch: 'Search by client',
         started: 'Ready to bill',
         upcoming: 'Coming up',

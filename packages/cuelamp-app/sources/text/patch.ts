@@ -22,7 +22,7 @@ export const patchText = {
         title: 'No rooms yet',
         message: 'Add a room, then record its gear and how it’s wired.',
         readOnlyMessage: 'An owner or manager adds the studio’s rooms. Their gear and wiring then show here.',
-        action: 'Add a room',
+        action: 'Add room',
     },
     noDevices: {
         title: (roomName: string) => `No gear in ${roomName} yet`,
@@ -58,6 +58,7 @@ export const patchText = {
         differsFromDefault: (pullCount: number, addCount: number) =>
             `Back to default: pull ${pullCount}, add ${addCount}`,
         noDefault: 'No default saved yet',
+        saveDefault: 'Save as the room’s default',
         defaultBadge: 'Default',
         changedBadge: 'Changed',
         recall: 'Save & recall',
@@ -180,6 +181,7 @@ export const patchText = {
         noSessions: 'No sessions in this room around now',
         defaultHint: 'The default is how the room is left between sessions.',
         done: 'Patch saved',
+        options: 'Saved patch options',
         replace: {
             action: 'Replace with current patch',
             title: (name: string) => `Replace “${name}”?`,

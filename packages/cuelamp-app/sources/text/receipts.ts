@@ -45,7 +45,7 @@ export const receiptsText = {
         title: 'Enter the receipt',
         declined: 'The file hasn’t left this device.',
         keepCopy: 'Keep a copy with the studio’s records',
-        keepCopyFooter: 'A copy goes to the studio’s own server and isn’t sent to the AI reader.',
+        keepCopyFooter: 'A copy goes only to the studio’s own server. No AI reads it.',
         offline: 'Needs internet to keep a copy. Turn that off to save the expense now.',
     },
     document: {

@@ -33,7 +33,7 @@ interface ReconcileOptionsProps {
 
 function ReconcileOptions({ transaction, onSelectStep, onClose }: ReconcileOptionsProps) {
     const { excludeTransaction } = useReconcileActions();
-    const [excludeAndClose] = useAction(async (resolution: 'transfer' | 'ignored') => {
+    const [submitExclusion] = useAction(async (resolution: 'transfer' | 'ignored') => {
         await excludeTransaction(transaction.id, resolution);
         onClose();
     });
@@ -51,13 +51,13 @@ function ReconcileOptions({ transaction, onSelectStep, onClose }: ReconcileOptio
                     iconColor="blue"
                     {...sheetText.transfer}
                     hasChevron={false}
-                    onPress={() => excludeAndClose('transfer')}
+                    onPress={() => submitExclusion('transfer')}
                 />
                 <Row
                     icon="eye-off-outline"
                     {...sheetText.ignore}
                     hasChevron={false}
-                    onPress={() => excludeAndClose('ignored')}
+                    onPress={() => submitExclusion('ignored')}
                 />
             </Section>
             <Button label={sheetText.createExpense} onPress={() => onSelectStep('createExpense')} />

@@ -1,7 +1,10 @@
+import { toLocalDate, type Session } from '@cuelamp/core';
 import { useState } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { ListScreen } from '@/components/ListScreen';
 import { ReadState } from '@/components/ReadState';
+import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { setScreenParams } from '@/navigation/navigate';
@@ -18,9 +21,16 @@ export function DashboardBookingsScreen({ period: periodParam }: { period?: stri
     const period = periodParam === 'week' ? 'week' : 'today';
     const { read, sessions, roomHours } = useBookedSessions(period);
     const { getRoomName } = useSessionLabels();
-    const { now, today } = useStudioTime();
-    const { zoneNote } = useTimeFormat();
+    const { now, timezone } = useStudioTime();
+    const { formatDay, zoneNote } = useTimeFormat();
     const [openSessionId, setOpenSessionId] = useState<string>();
+
+    const getStartDate = ({ start }: Session) => toLocalDate(start, timezone);
+    const sections = [...new Set(sessions.map(getStartDate))].map((date) => ({
+        key: date,
+        title: formatDay(date),
+        items: sessions.filter((session) => getStartDate(session) === date),
+    }));
 
     return (
         <ListScreen
@@ -34,20 +44,20 @@ export function DashboardBookingsScreen({ period: periodParam }: { period?: stri
                     onChange={(value) => setScreenParams<'DashboardBookings'>({ period: value })}
                 />
             }
-            sections={[
-                {
-                    key: period,
-                    title: text.sessionCount(sessions.length),
-                    accessory: text.roomHours(roomHours),
-                    items: sessions,
-                },
-            ]}
+            header={
+                sessions.length > 0 && (
+                    <Section>
+                        <Row title={text.sessionCount(sessions.length)} value={text.roomHours(roomHours)} />
+                    </Section>
+                )
+            }
+            sections={sections}
             renderRow={(session) => (
                 <SessionRow
                     session={session}
                     now={now}
                     details={getRoomName(session)}
-                    listDate={period === 'today' ? today : undefined}
+                    listDate={getStartDate(session)}
                     isPending={read.isPending(session.id)}
                     onPress={() => setOpenSessionId(session.id)}
                 />

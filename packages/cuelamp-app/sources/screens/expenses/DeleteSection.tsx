@@ -24,7 +24,7 @@ interface DeleteSectionProps {
 /** Asks, deletes the record that the screen shows, and leaves the screen. */
 export function DeleteSection({ edit, id, action, title, message, done }: DeleteSectionProps) {
     const submitEdit = useSubmitEdit();
-    const [confirmAndDelete] = useAction(async () => {
+    const [deleteRecord] = useAction(async () => {
         if (!(await requestConfirmation({ title, message, confirmLabel: commonText.delete, isDestructive: true })))
             return;
         await submitEdit(edit, { id });
@@ -33,7 +33,7 @@ export function DeleteSection({ edit, id, action, title, message, done }: Delete
     });
     return (
         <Section>
-            <Row icon="trash-outline" title={action} titleColor="red" onPress={confirmAndDelete} />
+            <Row icon="trash-outline" title={action} titleColor="red" onPress={deleteRecord} />
         </Section>
     );
 }

@@ -2,6 +2,7 @@ import { expenseCreateEdit, expenseUpdateEdit, type Expense } from '@cuelamp/cor
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
+import { pickChangedFields } from '@/components/forms/pickChangedFields';
 import { useSubmitForm } from '@/components/forms/useSubmitForm';
 import { Sheet } from '@/components/overlays/Sheet';
 import { showToast } from '@/components/overlays/toast';
@@ -11,14 +12,7 @@ import { useToday } from '@/hooks/useNow';
 import { useSubmitEdit } from '@/sync/useSubmitEdit';
 import { commonText } from '@/text/common';
 import { expensesText } from '@/text/expenses';
-import { buildExpenseFormValues, ExpenseFields, expenseFormSchema, type ExpenseFormOutput } from './ExpenseFields';
-
-/** Sending only the changed fields keeps what someone else changed while the form was open. */
-function pickChangedFields(values: ExpenseFormOutput, original: Expense): Partial<ExpenseFormOutput> {
-    return Object.fromEntries(
-        Object.entries(values).filter(([field, value]) => value !== original[field as keyof Expense]),
-    );
-}
+import { buildExpenseFormValues, ExpenseFields, expenseFormSchema } from './ExpenseFields';
 
 /** Edits `expense`, or adds one when it is absent. */
 export function ExpenseFormSheet({ expense, onClose }: { expense?: Expense; onClose(): void }) {

@@ -23,13 +23,11 @@ import { useMembership } from '@/sync/WorkspaceProvider';
 import { commonText } from '@/text/common';
 import { expensesText } from '@/text/expenses';
 import { joinDetails } from '@/text/joinDetails';
+import { HeroAmount } from '../money/HeroAmount';
 import { DeleteSection } from './DeleteSection';
 import { ExpenseFormSheet } from './ExpenseFormSheet';
 import { ExpenseHistorySection } from './ExpenseHistorySection';
 import { ExpenseLinksSection } from './ExpenseLinksSection';
-
-/** The largest amount, in cents, that fits one line of the hero size at 320 points. */
-const MAX_HERO_AMOUNT = 9_999_999;
 
 function ExpenseSummary({ expense, isPending }: { expense: Expense; isPending: boolean }) {
     const { vendor, amount, date, category, tax, note } = expense;
@@ -43,7 +41,7 @@ function ExpenseSummary({ expense, isPending }: { expense: Expense; isPending: b
                     <Icon name="cloud-upload-outline" size={18} color="amber" label={commonText.waitingToSync} />
                 )}
             </Inline>
-            <AppText variant={amount <= MAX_HERO_AMOUNT ? 'hero' : 'figure'}>{formatAmount(amount)}</AppText>
+            <HeroAmount cents={amount} />
             <AppText variant="detail" color="secondary">
                 {joinDetails(
                     formatDate(date, 'withYear'),

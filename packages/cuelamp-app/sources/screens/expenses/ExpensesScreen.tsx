@@ -16,10 +16,12 @@ export function ExpensesScreen(params: ScreenParams['Expenses']) {
     const [isAdding, setIsAdding] = useState(false);
     const unreconciledCount = useUnreconciledCount();
     const view = params.view === 'reconcile' ? 'reconcile' : 'all';
-    const startAdding = canEditExpenses(useMembership()) ? () => setIsAdding(true) : undefined;
+    const openExpenseForm = canEditExpenses(useMembership()) ? () => setIsAdding(true) : undefined;
 
     const header = {
-        actions: startAdding && <IconButton icon="add" size={28} label={expensesText.newTitle} onPress={startAdding} />,
+        actions: openExpenseForm && (
+            <IconButton icon="add" size={28} label={expensesText.newTitle} onPress={openExpenseForm} />
+        ),
         toolbar: (
             <SegmentedControl<typeof view>
                 label={expensesText.views.label}
@@ -37,7 +39,7 @@ export function ExpensesScreen(params: ScreenParams['Expenses']) {
             {view === 'reconcile' ? (
                 <ReconcileView {...header} />
             ) : (
-                <ExpenseListView {...header} filters={expenseFiltersSchema.parse(params)} onAdd={startAdding} />
+                <ExpenseListView {...header} filters={expenseFiltersSchema.parse(params)} onAdd={openExpenseForm} />
             )}
             {isAdding && <ExpenseFormSheet onClose={() => setIsAdding(false)} />}
         </>

@@ -24,7 +24,7 @@ export function InvoiceRow({ invoice, isPending }: { invoice: Invoice; isPending
             onPress={() => openScreen('Invoice', { id: invoice.id })}
             trailing={
                 <Stack gap="xs" style={styles.figures}>
-                    <AppText variant="mono" align="right">
+                    <AppText variant="mono" maxFontSizeMultiplier={1.4} align="right">
                         {formatAmount(isOpen ? getInvoiceBalance(invoice) : invoice.total)}
                     </AppText>
                     <InvoiceStatusBadge status={getInvoiceStatus(invoice, time)} />

@@ -22,6 +22,7 @@ import { invoiceMailText } from '@/text/invoiceMail';
 import { joinDetails } from '@/text/joinDetails';
 import { moneyText } from '@/text/money';
 import { paymentsText } from '@/text/payments';
+import { HeroAmount } from './HeroAmount';
 import { formatDueDate } from './invoiceFormatting';
 import { InvoiceMailSheet } from './InvoiceMailSheet';
 import { InvoiceStatusBadge } from './InvoiceStatusBadge';
@@ -29,8 +30,6 @@ import { PaymentRecordSheet } from './PaymentRecordSheet';
 import { useStudioTime } from './useStudioTime';
 
 const text = moneyText.invoice;
-/** The number of characters that fit at the hero size on a 320-point screen. */
-const MAX_HERO_LENGTH = 11;
 
 function formatCaption(invoice: Invoice, today: string): string {
     if (invoice.status === 'paid') return text.paidInFull;
@@ -47,7 +46,6 @@ export function InvoiceSummary({ invoice, isPending }: { invoice: Invoice; isPen
     const [openSheet, setOpenSheet] = useState<'payment' | 'send'>();
     const closeSheet = () => setOpenSheet(undefined);
     const isOpen = isInvoiceOpen(invoice);
-    const amountText = formatAmount(isOpen ? getInvoiceBalance(invoice) : invoice.total);
 
     return (
         <>
@@ -62,13 +60,10 @@ export function InvoiceSummary({ invoice, isPending }: { invoice: Invoice; isPen
                     <InvoiceStatusBadge status={getInvoiceStatus(invoice, time)} />
                 </Inline>
                 <View>
-                    <AppText
-                        variant={amountText.length > MAX_HERO_LENGTH ? 'figure' : 'hero'}
+                    <HeroAmount
+                        cents={isOpen ? getInvoiceBalance(invoice) : invoice.total}
                         color={invoice.status === 'void' ? 'secondary' : 'text'}
-                        maxFontSizeMultiplier={1.3}
-                    >
-                        {amountText}
-                    </AppText>
+                    />
                     <AppText variant="detail" color="secondary">
                         {formatCaption(invoice, time.today)}
                     </AppText>

@@ -3,6 +3,7 @@ import {
     canViewMoneyTotals,
     formatAmount,
     getInvoiceBalance,
+    invoiceList,
     sumCents,
     type Invoice,
 } from '@cuelamp/core';
@@ -14,8 +15,10 @@ import { ListScreen, type ListSection } from '@/components/ListScreen';
 import { ReadState } from '@/components/ReadState';
 import { SearchField } from '@/components/SearchField';
 import { openScreen, setScreenParams } from '@/navigation/navigate';
+import { useRecords } from '@/sync/useRecords';
 import { useMembership } from '@/sync/WorkspaceProvider';
 import { moneyText } from '@/text/money';
+import { DraftInvoicesSection } from './DraftInvoicesSection';
 import { InvoiceRow } from './InvoiceRow';
 import { INVOICE_FILTERS, isOpenInvoiceFilter, useFilteredInvoices, type InvoiceFilter } from './useFilteredInvoices';
 
@@ -66,13 +69,15 @@ export function MoneyScreen({ filter: filterParam }: { filter?: string }) {
     const [searchText, setSearchText] = useState('');
     const search = searchText.trim();
     const invoices = useFilteredInvoices(filter, search);
+    const drafts = useRecords(invoiceList, { status: 'draft' }, { isPaged: true, isEnabled: showsTotals });
+    const showsDrafts = filter === 'unpaid' && search === '' && drafts.items.length > 0;
 
     return (
         <ListScreen
             title={moneyText.title}
             actions={
                 canManageInvoices(membership) && (
-                    <IconButton icon="add" label={moneyText.newInvoice} onPress={startInvoice} />
+                    <IconButton icon="add" size={28} label={moneyText.newInvoice} onPress={startInvoice} />
                 )
             }
             toolbar={
@@ -87,6 +92,7 @@ export function MoneyScreen({ filter: filterParam }: { filter?: string }) {
                     />
                 </>
             }
+            header={showsDrafts && <DraftInvoicesSection drafts={drafts} onPress={() => selectFilter('draft')} />}
             sections={[buildSection(filter, invoices.items, showsTotals)]}
             renderRow={(invoice) => <InvoiceRow invoice={invoice} isPending={invoices.isPending(invoice.id)} />}
             paging={invoices}

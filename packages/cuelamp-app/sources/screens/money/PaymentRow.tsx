@@ -27,6 +27,7 @@ export function PaymentRow({ payment, ...rowProps }: PaymentRowProps) {
             trailing={
                 <AppText
                     variant="mono"
+                    maxFontSizeMultiplier={1.4}
                     align="right"
                     color={isReversed ? 'secondary' : 'green'}
                     style={styles.amount(isReversed)}

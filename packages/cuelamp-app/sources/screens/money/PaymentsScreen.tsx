@@ -20,7 +20,7 @@ function formatPeriod({ from, to }: PaymentPeriod): string {
 }
 
 /** `payments` must be ordered by date. */
-function groupByDate(payments: Payment[], formatDay: (date: string) => string): ListSection<Payment>[] {
+function groupPaymentsByDate(payments: Payment[], formatDay: (date: string) => string): ListSection<Payment>[] {
     const sections: ListSection<Payment>[] = [];
     for (const payment of payments) {
         const lastSection = sections.at(-1);
@@ -52,7 +52,7 @@ export function PaymentsScreen(params: Partial<PaymentPeriod>) {
                     </Section>
                 )
             }
-            sections={groupByDate(payments.items, formatDay)}
+            sections={groupPaymentsByDate(payments.items, formatDay)}
             renderRow={(payment) => (
                 <PaymentRow
                     payment={payment}

@@ -2,6 +2,7 @@ import { isCableConnected, listCompatiblePorts, toCable, type Cable, type Port }
 import { useMemo } from 'react';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
+import { openScreen } from '@/navigation/navigate';
 import { patchText } from '@/text/patch';
 import { describeConnections, describeReplacedSource } from './portDescriptions';
 import { PortJack } from './PortJack';
@@ -51,7 +52,11 @@ export function CablePicker({ port, onSelect, ...screenProps }: CablePickerProps
             groups={groups}
             roomId={port.roomId}
             searchLabel={text.search[port.direction]}
-            emptyText={{ title: text.noCandidates.title, message: text.noCandidates[port.direction] }}
+            emptyState={{
+                title: text.noCandidates.title,
+                message: text.noCandidates[port.direction],
+                action: { label: patchText.addDevice, onPress: () => openScreen('DeviceAdd', { roomId: port.roomId }) },
+            }}
             renderRow={renderCandidate}
         />
     );

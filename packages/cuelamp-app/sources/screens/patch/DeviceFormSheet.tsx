@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { ChoiceField } from '@/components/forms/ChoiceField';
+import { pickChangedFields } from '@/components/forms/pickChangedFields';
 import { TextField } from '@/components/forms/TextField';
 import { useSubmitForm } from '@/components/forms/useSubmitForm';
 import { Sheet } from '@/components/overlays/Sheet';
@@ -26,13 +27,8 @@ export function DeviceFormSheet({ device, mode, onClose }: { device: Device; mod
     const submitEdit = useSubmitEdit();
     const [initialDevice] = useState(device);
 
-    async function updateDevice({ name, kind }: FormValues): Promise<void> {
-        // An untouched field is left out, so that it cannot overwrite a colleague's edit.
-        await submitEdit(deviceUpdateEdit, {
-            id: device.id,
-            name: name === initialDevice.name ? undefined : name,
-            kind: kind === initialDevice.kind ? undefined : kind,
-        });
+    async function updateDevice(values: FormValues): Promise<void> {
+        await submitEdit(deviceUpdateEdit, { ...pickChangedFields(values, initialDevice), id: device.id });
         onClose();
     }
 

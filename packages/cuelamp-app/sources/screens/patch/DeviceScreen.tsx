@@ -1,5 +1,5 @@
 import { canEditPatch, deviceType, isPortConnected, listDevicePorts, type Device, type Port } from '@cuelamp/core';
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { IconButton } from '@/components/IconButton';
 import type { ScreenParams } from '@/navigation/appArea';
 import { useMembership } from '@/sync/WorkspaceProvider';
@@ -28,8 +28,9 @@ function DeviceDetail({ device }: { device: Device }) {
     const addPorts = () => setSheet('addPorts');
 
     function selectPort(port: Port): void {
-        setLastPortId(port.id);
         openPort(port);
+        // A transition, so that rendering this list again does not delay the picker.
+        startTransition(() => setLastPortId(port.id));
     }
 
     return (

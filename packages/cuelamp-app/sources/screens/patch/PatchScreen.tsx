@@ -21,6 +21,7 @@ import type { ScreenParams } from '@/navigation/appArea';
 import { openScreen, setScreenParams } from '@/navigation/navigate';
 import { useMembership } from '@/sync/WorkspaceProvider';
 import { patchText } from '@/text/patch';
+import { RoomSheet } from '../rooms/RoomSheet';
 import { DeviceRow } from './DeviceRow';
 import { PortRow } from './PortRow';
 import { RoomSummary } from './RoomSummary';
@@ -95,11 +96,10 @@ function RoomPatch({ room }: { room: Room }) {
     );
 }
 
-export function PatchScreen({ roomId }: ScreenParams['Patch']) {
-    const { activeRooms, reads } = usePatch();
+function NoRoomsScreen() {
+    const { reads } = usePatch();
     const canAddRoom = roomCreateEdit.isAllowed(useMembership());
-    const room = activeRooms.find(({ id }) => id === roomId) ?? activeRooms[0];
-    if (room) return <RoomPatch room={room} />;
+    const [isAddingRoom, setIsAddingRoom] = useState(false);
     return (
         <Screen title={patchText.title}>
             <ReadState reads={reads}>
@@ -107,9 +107,16 @@ export function PatchScreen({ roomId }: ScreenParams['Patch']) {
                     icon="git-network-outline"
                     title={patchText.noRooms.title}
                     message={canAddRoom ? patchText.noRooms.message : patchText.noRooms.readOnlyMessage}
-                    action={canAddRoom && { label: patchText.noRooms.action, onPress: () => openScreen('Rooms') }}
+                    action={canAddRoom && { label: patchText.noRooms.action, onPress: () => setIsAddingRoom(true) }}
                 />
             </ReadState>
+            {isAddingRoom && <RoomSheet onClose={() => setIsAddingRoom(false)} />}
         </Screen>
     );
+}
+
+export function PatchScreen({ roomId }: ScreenParams['Patch']) {
+    const { activeRooms } = usePatch();
+    const room = activeRooms.find(({ id }) => id === roomId) ?? activeRooms[0];
+    return room ? <RoomPatch room={room} /> : <NoRoomsScreen />;
 }

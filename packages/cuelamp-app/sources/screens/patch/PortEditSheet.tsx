@@ -14,6 +14,7 @@ import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { ChoiceField } from '@/components/forms/ChoiceField';
+import { pickChangedFields } from '@/components/forms/pickChangedFields';
 import { TextField } from '@/components/forms/TextField';
 import { useSubmitForm } from '@/components/forms/useSubmitForm';
 import { Sheet } from '@/components/overlays/Sheet';
@@ -36,13 +37,8 @@ export function PortEditSheet({ port, onClose }: { port: Port; onClose(): void }
     const { control, submit, isSubmitting, isDirty, formError } = useSubmitForm({
         schema: z.object({ label: nameSchema, signal: portSignalSchema }),
         defaultValues: { label: port.label, signal: port.signal },
-        async onSubmit({ label, signal }) {
-            // An untouched field is left out, so that it cannot overwrite a colleague's edit.
-            await submitEdit(portUpdateEdit, {
-                id: port.id,
-                label: label === initialPort.label ? undefined : label,
-                signal: signal === initialPort.signal ? undefined : signal,
-            });
+        async onSubmit(values) {
+            await submitEdit(portUpdateEdit, { ...pickChangedFields(values, initialPort), id: port.id });
             onClose();
         },
     });

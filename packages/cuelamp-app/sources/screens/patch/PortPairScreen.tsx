@@ -63,7 +63,7 @@ function PairPicker({ port }: { port: Port }) {
             groups={groups}
             roomId={port.roomId}
             searchLabel={patchText.device.search}
-            emptyText={text.noCandidates}
+            emptyState={text.noCandidates}
             header={
                 <Section>
                     <ChoiceRow

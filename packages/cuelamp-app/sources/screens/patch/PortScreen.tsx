@@ -57,7 +57,7 @@ function PortDetail({ port }: { port: Port }) {
     const { graph } = usePatch();
     const { connectCable, disconnectCable } = usePatchActions();
     const [isEditing, setIsEditing] = useState(false);
-    const [applyAndReturn] = useAction(async (applyChange: () => Promise<void>) => {
+    const [submitChange] = useAction(async (applyChange: () => Promise<void>) => {
         await applyChange();
         goBack();
     });
@@ -77,12 +77,9 @@ function PortDetail({ port }: { port: Port }) {
                 </>
             }
             header={
-                <ConnectionsSection
-                    port={port}
-                    onDisconnect={(cable) => applyAndReturn(() => disconnectCable(cable))}
-                />
+                <ConnectionsSection port={port} onDisconnect={(cable) => submitChange(() => disconnectCable(cable))} />
             }
-            onSelect={(cable) => applyAndReturn(() => connectCable(cable))}
+            onSelect={(cable) => submitChange(() => connectCable(cable))}
         >
             {isEditing && <PortEditSheet port={port} onClose={() => setIsEditing(false)} />}
         </CablePicker>

@@ -1,4 +1,4 @@
-import { listRoomCables, patchSheetDownload, planRecall, savedPatchList, type Room } from '@cuelamp/core';
+import { canEditPatch, listRoomCables, patchSheetDownload, planRecall, savedPatchList, type Room } from '@cuelamp/core';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -13,10 +13,19 @@ import { useAction } from '@/hooks/useAction';
 import { openScreen } from '@/navigation/navigate';
 import { useShareDownload } from '@/sync/useEndpoint';
 import { useRecords } from '@/sync/useRecords';
+import { useMembership } from '@/sync/WorkspaceProvider';
 import { patchText } from '@/text/patch';
 import { usePatch } from './usePatch';
+import { useSavePatch } from './useSavePatch';
 
 const text = patchText.summary;
+
+function SaveDefaultRow({ roomId }: { roomId: string }) {
+    const savePatch = useSavePatch();
+    const [saveDefault] = useAction(() => savePatch({ kind: 'default', roomId }, undefined));
+    if (!canEditPatch(useMembership())) return null;
+    return <Row title={text.saveDefault} titleColor="blue" onPress={saveDefault} />;
+}
 
 /** How many cables the room has, and how far it is from its default patch. */
 function RoomStatusRow({ roomId }: { roomId: string }) {
@@ -24,8 +33,14 @@ function RoomStatusRow({ roomId }: { roomId: string }) {
     const savedPatches = useRecords(savedPatchList, { roomId, isForSession: false });
     const defaultPatch = savedPatches.items.find(({ kind }) => kind === 'default');
     const cableCount = useMemo(() => listRoomCables(graph, roomId).length, [graph, roomId]);
-    if (!defaultPatch)
-        return <Row title={text.patched(cableCount)} subtitle={savedPatches.isComplete ? text.noDefault : undefined} />;
+    if (!defaultPatch) {
+        return (
+            <>
+                <Row title={text.patched(cableCount)} subtitle={savedPatches.isComplete ? text.noDefault : undefined} />
+                {savedPatches.isComplete && cableCount > 0 && <SaveDefaultRow roomId={roomId} />}
+            </>
+        );
+    }
 
     const { cablesToPull, cablesToAdd, isCurrent } = planRecall(graph, defaultPatch);
     return (

@@ -1,10 +1,9 @@
-import { canEditPatch, planRecall, savedPatchDeleteEdit, savedPatchType, type SavedPatch } from '@cuelamp/core';
+import { canEditPatch, planRecall, savedPatchType, type SavedPatch } from '@cuelamp/core';
 import { useMemo, useState } from 'react';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { ListScreen } from '@/components/ListScreen';
 import { Row } from '@/components/Row';
-import { useAction } from '@/hooks/useAction';
 import type { ScreenParams } from '@/navigation/appArea';
 import { useRecord } from '@/sync/useRecords';
 import { useMembership } from '@/sync/WorkspaceProvider';
@@ -12,9 +11,8 @@ import { patchText } from '@/text/patch';
 import { MissingRecordScreen } from './MissingRecordScreen';
 import { buildRecallSections, type RecallStep } from './recallSections';
 import { RecallSummary } from './RecallSummary';
-import { useDeleteAction } from './useDeleteAction';
+import { SavedPatchOptionsSheet } from './SavedPatchOptionsSheet';
 import { usePatch } from './usePatch';
-import { useSavePatch } from './useSavePatch';
 
 const STEP_ICONS = {
     toPull: { icon: 'remove-circle-outline', iconColor: 'red' },
@@ -41,21 +39,14 @@ function RecallStepRow({ step, isChecked, onToggle }: { step: RecallStep; isChec
 }
 
 function SavedPatchDetail({ savedPatch }: { savedPatch: SavedPatch }) {
-    const { id, name, roomId } = savedPatch;
+    const { name, roomId } = savedPatch;
     const patch = usePatch();
     const canEdit = canEditPatch(useMembership());
     const plan = useMemo(() => planRecall(patch.graph, savedPatch), [patch.graph, savedPatch]);
     const sections = useMemo(() => buildRecallSections(patch, plan, roomId), [patch, plan, roomId]);
     const [checkedSteps, setCheckedSteps] = useState<Record<string, boolean>>({});
 
-    const savePatch = useSavePatch();
-    const [replacePatch] = useAction(() => savePatch(savedPatch, savedPatch));
-    const deletePatch = useDeleteAction({
-        edit: savedPatchDeleteEdit,
-        id,
-        name,
-        message: patchText.saved.deleteMessage,
-    });
+    const [isOptionsSheetOpen, setIsOptionsSheetOpen] = useState(false);
 
     return (
         <ListScreen
@@ -63,20 +54,11 @@ function SavedPatchDetail({ savedPatch }: { savedPatch: SavedPatch }) {
             subtitle={patch.roomsById.get(roomId)?.name}
             actions={
                 canEdit && (
-                    <>
-                        <IconButton
-                            icon="save-outline"
-                            size={22}
-                            label={patchText.saved.replace.action}
-                            onPress={replacePatch}
-                        />
-                        <IconButton
-                            icon="trash-outline"
-                            size={22}
-                            label={patchText.saved.delete}
-                            onPress={deletePatch}
-                        />
-                    </>
+                    <IconButton
+                        icon="ellipsis-horizontal"
+                        label={patchText.saved.options}
+                        onPress={() => setIsOptionsSheetOpen(true)}
+                    />
                 )
             }
             header={<RecallSummary savedPatch={savedPatch} plan={plan} />}
@@ -88,7 +70,11 @@ function SavedPatchDetail({ savedPatch }: { savedPatch: SavedPatch }) {
                     onToggle={() => setCheckedSteps({ ...checkedSteps, [step.id]: !checkedSteps[step.id] })}
                 />
             )}
-        />
+        >
+            {isOptionsSheetOpen && (
+                <SavedPatchOptionsSheet savedPatch={savedPatch} onClose={() => setIsOptionsSheetOpen(false)} />
+            )}
+        </ListScreen>
     );
 }
 

@@ -19,7 +19,7 @@ export function AttachReceiptSheet({ expenseId, onClose }: { expenseId: string; 
         onClose();
     });
 
-    function cancelAndClose(): void {
+    function cancelAttachment(): void {
         capture.cancelUpload();
         onClose();
     }
@@ -29,7 +29,7 @@ export function AttachReceiptSheet({ expenseId, onClose }: { expenseId: string; 
             title={expensesText.detail.attachReceipt}
             subtitle={expensesText.detail.attachFooter}
             isDirty={capture.state.status === 'processing'}
-            onClose={cancelAndClose}
+            onClose={cancelAttachment}
         >
             <CaptureCard capture={capture} />
         </Sheet>

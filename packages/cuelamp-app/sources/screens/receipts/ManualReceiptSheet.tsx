@@ -30,7 +30,8 @@ export function ManualReceiptSheet({
     onClose,
 }: ManualEntry & { onSave(): void; onClose(): void }) {
     const { uploadReceipt, abortUpload, progress } = useReceiptUpload();
-    const [keepsCopy, setKeepsCopy] = useState(false);
+    // Without a reader the user has declined nothing, and captured the file in order to store it.
+    const [keepsCopy, setKeepsCopy] = useState(reason === 'no_reader');
     const { form, match } = useReceiptForm({
         defaultValues: buildExpenseFormValues({ date: useToday() }),
         async resolveReceiptId() {
@@ -41,7 +42,7 @@ export function ManualReceiptSheet({
         onSave,
     });
 
-    function abortAndClose(): void {
+    function cancelEntry(): void {
         abortUpload();
         onClose();
     }
@@ -53,7 +54,7 @@ export function ManualReceiptSheet({
             title={receiptsText.manual.title}
             subtitle={reason && REASON_TEXTS[reason]}
             isDirty={form.isDirty}
-            onClose={abortAndClose}
+            onClose={cancelEntry}
         >
             {draft?.file.mimeType?.startsWith('image/') && (
                 <DocumentPreview pages={[{ pageNumber: 1, uri: draft.file.uri }]} isCollapsible />

@@ -1,11 +1,13 @@
-import { formatAmount, formatDate, getReceiptDetails, type Receipt } from '@cuelamp/core';
+import { formatAmount, getReceiptDetails, type Receipt } from '@cuelamp/core';
 import { Badge } from '@/components/Badge';
 import { Row } from '@/components/Row';
+import { useToday } from '@/hooks/useNow';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { openScreen } from '@/navigation/navigate';
 import { joinDetails } from '@/text/joinDetails';
 import { receiptsText } from '@/text/receipts';
 import type { Tone } from '@/theme';
+import { formatShortDate } from '../money/invoiceFormatting';
 
 const STATUS_TONES: Record<Receipt['status'], Tone> = {
     uploading: 'blue',
@@ -23,9 +25,10 @@ interface ReceiptRowProps {
 
 export function ReceiptRow({ receipt, uploaderName, isPending }: ReceiptRowProps) {
     const { formatDayAndTime } = useTimeFormat();
+    const today = useToday();
     const { vendor, date, amount } = getReceiptDetails(receipt);
     const tone = STATUS_TONES[receipt.status];
-    const dateText = date ? formatDate(date, 'withYear') : receiptsText.added(formatDayAndTime(receipt.uploadedAt));
+    const dateText = date ? formatShortDate(date, today) : receiptsText.added(formatDayAndTime(receipt.uploadedAt));
     return (
         <Row
             icon={receipt.expenseId ? 'checkmark-circle-outline' : 'receipt-outline'}

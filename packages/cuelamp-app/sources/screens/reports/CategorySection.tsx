@@ -26,7 +26,9 @@ export function CategorySection({ report: { from, to, expenses, expensesByCatego
                             <AppText numberOfLines={2} style={styles.category}>
                                 {category}
                             </AppText>
-                            <AppText variant="mono">{formatAmount(amount)}</AppText>
+                            <AppText variant="mono" maxFontSizeMultiplier={1.4}>
+                                {formatAmount(amount)}
+                            </AppText>
                             <Icon name="chevron-forward-outline" size={18} color="secondary" />
                         </Inline>
                         <View aria-hidden>
