@@ -25,7 +25,7 @@ export const patchText = {
         action: 'Add room',
     },
     noDevices: {
-        title: (roomName: string) => `No gear in ${roomName} yet`,
+        title: 'No gear in this room yet',
         message: 'Add its mics, outboard and patchbay. Common gear starts with its usual ports.',
         readOnlyMessage: 'Engineers and assistants add the room’s gear and keep its wiring up to date.',
     },

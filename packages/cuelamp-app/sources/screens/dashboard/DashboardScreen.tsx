@@ -11,6 +11,7 @@ import { ReadState } from '@/components/ReadState';
 import { Screen } from '@/components/Screen';
 import { useToday } from '@/hooks/useNow';
 import { openScreen } from '@/navigation/navigate';
+import { useConnectionState } from '@/sync/useSyncState';
 import { useMembership } from '@/sync/WorkspaceProvider';
 import { dashboardText as text } from '@/text/dashboard';
 import { moneyText } from '@/text/money';
@@ -32,8 +33,10 @@ function formatTotalBalance(invoices: Invoice[]): string {
 function BookingFigures() {
     const today = useBookedSessions('today');
     const week = useBookedSessions('week');
+    // Offline, each card reports its own state, so that an uncached week does not hide a cached day.
+    const isOffline = useConnectionState().status === 'offline';
     return (
-        <ReadState reads={[today.read, week.read]}>
+        <ReadState reads={isOffline ? [] : [today.read, week.read]}>
             <FigureCardPair title={text.bookings}>
                 <FigureCard
                     label={text.periods.today}

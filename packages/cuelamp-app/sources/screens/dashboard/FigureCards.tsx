@@ -6,6 +6,8 @@ import { Icon } from '@/components/Icon';
 import { SectionHeading } from '@/components/Section';
 import { Inline } from '@/components/Stack';
 import { Tappable } from '@/components/Tappable';
+import { useConnectionState } from '@/sync/useSyncState';
+import { commonText } from '@/text/common';
 import type { ColorName } from '@/theme';
 
 const UNKNOWN_FIGURE = '–';
@@ -22,6 +24,7 @@ interface FigureProps {
 
 /** A figure that opens the list behind it. */
 export function FigureCard({ label, figure, isKnown, color, caption, onPress }: FigureProps) {
+    const unknownCaption = useConnectionState().status === 'offline' ? commonText.needsInternet : UNKNOWN_FIGURE;
     return (
         <Tappable onPress={onPress} style={styles.card}>
             <Inline isSpread>
@@ -35,7 +38,7 @@ export function FigureCard({ label, figure, isKnown, color, caption, onPress }: 
             </AppText>
             {caption ? (
                 <AppText variant="detail" color="secondary">
-                    {isKnown ? caption : UNKNOWN_FIGURE}
+                    {isKnown ? caption : unknownCaption}
                 </AppText>
             ) : null}
         </Tappable>

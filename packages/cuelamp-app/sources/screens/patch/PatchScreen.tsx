@@ -33,9 +33,11 @@ function buildRoomSections(graph: PatchGraph, room: Room, search: string): ListS
     const matches = searchDevicePorts(listRoomDevices(graph, [room.id]), search);
     const devices = matches.filter(({ isDeviceMatch }) => isDeviceMatch).map(({ device }) => device);
     const ports = matches.filter(({ isDeviceMatch }) => !isDeviceMatch).flatMap((match) => match.ports);
+    // Only a search lists more than one room.
+    const accessory = search === '' ? undefined : room.name;
     return [
-        { key: `${room.id}/devices`, title: patchText.devices, accessory: room.name, items: devices },
-        { key: `${room.id}/ports`, title: patchText.ports, accessory: room.name, items: ports },
+        { key: `${room.id}/devices`, title: patchText.devices, accessory, items: devices },
+        { key: `${room.id}/ports`, title: patchText.ports, accessory, items: ports },
     ];
 }
 
@@ -85,7 +87,7 @@ function RoomPatch({ room }: { room: Room }) {
                     ) : (
                         <EmptyState
                             icon="git-network-outline"
-                            title={patchText.noDevices.title(room.name)}
+                            title={patchText.noDevices.title}
                             message={canEdit ? patchText.noDevices.message : patchText.noDevices.readOnlyMessage}
                             action={canEdit && { label: patchText.addDevice, onPress: addDevice }}
                         />

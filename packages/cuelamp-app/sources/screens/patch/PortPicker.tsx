@@ -41,16 +41,19 @@ export function PortPicker({ groups, roomId, searchLabel, emptyState, header, ..
             }),
         [groups, search, roomId, roomsById],
     );
+    const hasNextPage = sections.length > deviceCount;
+
+    async function fetchNextPage(): Promise<void> {
+        if (hasNextPage) setDeviceCount(deviceCount + DEVICES_PER_PAGE);
+    }
+
     return (
         <ListScreen
             {...listProps}
             toolbar={<SearchField label={searchLabel} value={search} onChange={setSearch} />}
             header={search === '' && header}
             sections={sections.slice(0, deviceCount)}
-            paging={{
-                hasNextPage: sections.length > deviceCount,
-                fetchNextPage: async () => setDeviceCount(deviceCount + DEVICES_PER_PAGE),
-            }}
+            paging={{ hasNextPage, fetchNextPage }}
             empty={<EmptyState icon="search-outline" {...(search === '' ? emptyState : patchText.noMatches)} />}
         />
     );
