@@ -71,6 +71,19 @@ test('acceptance 7: an offline tick and payment queue as 2 edits and reach the w
     await expect(web.getByRole('checkbox', { name: 'Tune the piano' })).toBeChecked();
 });
 
+test('an invoice paid in full has left the unpaid list after going back', async ({ studio, openApp }) => {
+    await createTestInvoice(studio);
+    const page = await openApp(studio.frontdesk, '/money');
+    await clickButton(page, '#1001');
+    await clickButton(page, 'Record payment');
+    await clickButton(page, 'Save payment');
+    await expect(getVisibleText(page, 'paid in full')).toBeVisible();
+
+    await clickButton(page, 'Back');
+
+    await expect(getVisibleText(page, 'No unpaid invoices')).toBeVisible();
+});
+
 test('an invalid amount gets its message and the form keeps what was typed', async ({ studio, openApp }) => {
     const { id } = await createTestInvoice(studio);
     const page = await openApp(studio.frontdesk, `/invoices/${id}`);
