@@ -29,6 +29,10 @@ export class Refusal extends Error {
     }
 }
 
+export function createInvalidInputRefusal(message: string, field?: string): Refusal {
+    return new Refusal('invalid_input', message, { status: 400, field });
+}
+
 export function createForbiddenRefusal(message = 'Your role doesn’t allow this.'): Refusal {
     return new Refusal('forbidden', message, { status: 403 });
 }
@@ -58,8 +62,5 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unkn
     const result = schema.safeParse(input);
     if (result.success) return result.data;
     const [issue] = result.error.issues;
-    throw new Refusal('invalid_input', issue?.message ?? 'Invalid input.', {
-        status: 400,
-        field: issue?.path.join('.') || undefined,
-    });
+    throw createInvalidInputRefusal(issue?.message ?? 'Invalid input.', issue?.path.join('.') || undefined);
 }

@@ -24,7 +24,7 @@ interface ServerOptions {
     webAppDirectory?: string;
 }
 
-export interface RunningServer {
+interface RunningServer {
     context: ServerContext;
     /** The address that the server listens on. */
     url: string;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
 import { idSchema, instantSchema, nameSchema } from '../fields';
+import { createPageSchema } from '../records/list';
 import { userSchema } from './signIn';
 
 export const DELETE_CONFIRMATION = 'DELETE';
@@ -55,7 +56,7 @@ export const signedInDeviceListEndpoint = defineEndpoint({
     method: 'GET',
     path: 'account/devices',
     input: z.object({}),
-    output: z.object({ items: z.array(signedInDeviceSchema), nextCursor: z.null() }),
+    output: createPageSchema(signedInDeviceSchema),
 });
 
 export const deviceSignOutEndpoint = defineEndpoint({

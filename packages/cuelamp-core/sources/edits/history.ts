@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineWorkspaceEndpoint } from '../api/endpoint';
 import { idSchema, instantSchema } from '../fields';
+import { createPageSchema } from '../records/list';
 import type { BaseRecord, RecordType } from '../records/recordType';
 import { allowEveryMember } from '../team/permissions';
 
@@ -30,7 +31,7 @@ export function createHistoryEndpoint<R extends BaseRecord>(recordType: RecordTy
                 .regex(/^\d{1,15}$/)
                 .optional(),
         }),
-        output: z.object({ items: z.array(entrySchema), nextCursor: z.string().nullable() }),
+        output: createPageSchema(entrySchema),
         isAllowed: allowEveryMember,
         dependsOn: [recordType],
     });

@@ -63,3 +63,7 @@ export function formatCompactAmount(cents: number): string {
     if (dollars >= 1_000_000) return `$${dollars / 1_000_000}M`;
     return dollars >= 1000 ? `$${dollars / 1000}k` : `$${dollars}`;
 }
+
+export function sumCents(amounts: number[]): number {
+    return amounts.reduce((sum, amount) => sum + amount, 0);
+}

@@ -25,6 +25,7 @@ export * from './invoiceVoid';
 export * from './payment';
 export * from './paymentRecord';
 export * from './paymentReverse';
+export * from './unbilledBookings';
 export * from './unbilledTime';
 
 export const moneyArea: Area = {

@@ -1,6 +1,6 @@
 import { LIMITS } from '../fields';
 import { findRecords, type Reading } from '../records/reads';
-import { Refusal } from '../refusal';
+import { createInvalidInputRefusal, Refusal } from '../refusal';
 import { sessionType } from '../schedule/session';
 import { formatShortAmount } from './amounts';
 import { invoiceType, type Invoice } from './invoice';
@@ -11,7 +11,7 @@ export function getTotalsWithinLimit({ lines, taxPercent }: Pick<Invoice, 'lines
     const totals = getInvoiceTotals(lines, taxPercent);
     if (totals.total > LIMITS.amountCents) {
         const message = `An invoice can total at most ${formatShortAmount(LIMITS.amountCents)}.`;
-        throw new Refusal('invalid_input', message, { status: 400, field: 'lines' });
+        throw createInvalidInputRefusal(message, 'lines');
     }
     return totals;
 }

@@ -13,7 +13,7 @@ function hasAtMostDecimals(value: number, decimalCount: number): boolean {
     return Number(value.toFixed(decimalCount)) === value;
 }
 
-export const quantitySchema = z
+const quantitySchema = z
     .number()
     .positive('Enter a quantity above zero.')
     .max(MAX_QUANTITY, 'A quantity can be at most 100,000.')

@@ -20,8 +20,7 @@ import { requestInvoiceMail } from './invoiceMail';
 
 const REMINDER_INTERVAL_MS = 24 * HOUR_MS;
 
-export type ReminderRestriction =
-    { reason: 'part_paid'; graceEndDate: string } | { reason: 'too_soon'; availableAt: string };
+type ReminderRestriction = { reason: 'part_paid'; graceEndDate: string } | { reason: 'too_soon'; availableAt: string };
 
 /** Returns why an open invoice cannot take a reminder now, or undefined when it can. */
 export function findReminderRestriction(invoice: Invoice, time: StudioTime): ReminderRestriction | undefined {

@@ -1,4 +1,5 @@
 // Products of cents and quantities exceed 2^53, so they are computed with BigInt.
+import { sumCents } from './amounts';
 import { QUANTITY_DECIMALS, TAX_PERCENT_DECIMALS, type InvoiceLine } from './invoiceLine';
 
 type PricedLine = Pick<InvoiceLine, 'quantity' | 'unitPrice'>;
@@ -11,10 +12,6 @@ function scaleCents(cents: number, numerator: number, denominator: number): numb
 /** Returns `value * 10^decimalCount` by moving the decimal point in its text. */
 function toScaledInteger(value: number, decimalCount: number): number {
     return Number(value.toFixed(decimalCount).replace('.', ''));
-}
-
-export function sumCents(amounts: number[]): number {
-    return amounts.reduce((sum, amount) => sum + amount, 0);
 }
 
 export function getLineAmount({ quantity, unitPrice }: PricedLine): number {

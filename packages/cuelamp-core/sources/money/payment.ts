@@ -4,8 +4,7 @@ import { dateSchema, flagSchema, idSchema, instantSchema, nameSchema, noteSchema
 import { defineList } from '../records/list';
 import { baseRecordSchema, defineRecordType } from '../records/recordType';
 import { canCollectPayments, canViewMoneyTotals, getRecentlyPaidCutoff } from './access';
-import { centsSchema, positiveCentsSchema } from './amounts';
-import { sumCents } from './invoiceTotals';
+import { centsSchema, positiveCentsSchema, sumCents } from './amounts';
 
 export const PAYMENT_METHODS = ['card', 'cash', 'transfer', 'check', 'other'] as const;
 export const paymentMethodSchema = z.enum(PAYMENT_METHODS, 'Choose card, cash, transfer, check or other.');

@@ -1,20 +1,13 @@
-import { z } from 'zod';
-import { defineWorkspaceEndpoint } from '../api/endpoint';
-import { idSchema, instantSchema, LIMITS } from '../fields';
-import { findRecords, type Reading } from '../records/reads';
+import { LIMITS } from '../fields';
 import type { Room } from '../schedule/room';
-import { sessionType, type Session } from '../schedule/session';
+import type { Session } from '../schedule/session';
 import { formatDate } from '../time/formatting';
-import { addMilliseconds, DAY_MS, getDurationMs, MINUTE_MS } from '../time/instants';
+import { getDurationMs, MINUTE_MS } from '../time/instants';
 import { toLocalDate } from '../time/zones';
-import { canViewMoneyTotals } from './access';
-import { invoiceType, type Invoice } from './invoice';
+import type { Invoice } from './invoice';
 import { toHourQuantity, type InvoiceLine } from './invoiceLine';
 
-/** `readUnbilledBookings` covers sessions that start within this many days before or after now. */
-export const UNBILLED_WINDOW_DAYS = 90;
-
-export interface UnbilledTime {
+interface UnbilledTime {
     session: Session;
     minutes: number;
     /** An invoice already bills the rest of the session. */
@@ -59,44 +52,4 @@ export function buildSessionLine(
         unitPrice: room?.hourlyRate ?? 0,
         sessionTime: { sessionId: session.id, minutes },
     };
-}
-
-const unbilledBookingSchema = z.object({
-    /** The booking id. */
-    id: idSchema,
-    clientName: z.string(),
-    /** The start of the earliest session with unbilled time. */
-    start: instantSchema,
-    sessionCount: z.int(),
-    minutes: z.int(),
-});
-export type UnbilledBooking = z.infer<typeof unbilledBookingSchema>;
-
-export const unbilledBookingsEndpoint = defineWorkspaceEndpoint({
-    title: 'List the bookings with time that is not billed yet',
-    method: 'GET',
-    path: 'unbilled-bookings',
-    input: z.object({}),
-    output: z.object({ items: z.array(unbilledBookingSchema), nextCursor: z.null() }),
-    isAllowed: canViewMoneyTotals,
-    dependsOn: [sessionType, invoiceType],
-});
-
-/** Returns bookings in order of `start`. */
-export function* readUnbilledBookings(now: string): Reading<UnbilledBooking[]> {
-    const windowMs = UNBILLED_WINDOW_DAYS * DAY_MS;
-    const sessions = yield* findRecords(
-        sessionType,
-        { start: { gte: addMilliseconds(now, -windowMs), lt: addMilliseconds(now, windowMs) } },
-        { orderBy: { field: 'start', direction: 'asc' } },
-    );
-    const invoices = yield* findRecords(invoiceType, { bookingId: { in: sessions.map(({ bookingId }) => bookingId) } });
-
-    const bookings = new Map<string, UnbilledBooking>();
-    for (const { session, minutes } of listUnbilledTime(sessions, invoices)) {
-        const { bookingId: id, clientName, start } = session;
-        const booking = bookings.get(id) ?? { id, clientName, start, sessionCount: 0, minutes: 0 };
-        bookings.set(id, { ...booking, sessionCount: booking.sessionCount + 1, minutes: booking.minutes + minutes });
-    }
-    return [...bookings.values()];
 }

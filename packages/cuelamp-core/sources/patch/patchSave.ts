@@ -4,7 +4,7 @@ import { idSchema, nameSchema } from '../fields';
 import { deriveId } from '../ids';
 import { createDuplicateIdRefusal, createRecord, updateRecord } from '../records/changes';
 import { findRecord, getRecord, type Reading } from '../records/reads';
-import { Refusal } from '../refusal';
+import { createInvalidInputRefusal, Refusal } from '../refusal';
 import { roomType } from '../schedule/room';
 import { sessionType } from '../schedule/session';
 import { createCablesSchema } from './connection';
@@ -35,10 +35,10 @@ function* resolveIdentity(input: Input): Reading<Pick<SavedPatch, 'id' | 'name' 
     const { id, roomId, kind, name, sessionId } = input;
     if (kind === 'default') return { id: deriveId('default-patch', roomId), name: 'Room default', sessionId: null };
     if (kind === 'named') {
-        if (!name) throw new Refusal('invalid_input', 'Give the patch a name.', { status: 400, field: 'name' });
+        if (!name) throw createInvalidInputRefusal('Give the patch a name.', 'name');
         return { id, name, sessionId: null };
     }
-    if (!sessionId) throw new Refusal('invalid_input', 'Choose a session.', { status: 400, field: 'sessionId' });
+    if (!sessionId) throw createInvalidInputRefusal('Choose a session.', 'sessionId');
     const session = yield* getRecord(sessionType, sessionId);
     return { id: deriveId('session-patch', roomId, sessionId), name: session.clientName, sessionId };
 }

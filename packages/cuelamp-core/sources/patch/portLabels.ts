@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS, noteSchema } from '../fields';
-import { Refusal } from '../refusal';
+import { createInvalidInputRefusal, Refusal } from '../refusal';
 import { PORT_LIMIT_MESSAGE } from './port';
 
 const ENTRY_SEPARATOR = /[,;\n\t]/;
@@ -12,21 +12,17 @@ const REPEATED_NAME = new RegExp(String.raw`^(.*\D)(\d+)${DASH}\1(?=\d)`, 'i');
 /** The comma in "1-1,024", which separates digits and not entries. */
 const THOUSANDS_COMMA = new RegExp(String.raw`(\d${DASH}\d{1,2}),(\d{3})(?!\d|${DASH})`, 'gi');
 
-function createLabelRefusal(message: string): Refusal {
-    return new Refusal('invalid_input', message, { status: 400 });
-}
-
 /** Expands one entry, such as "Line 1-24" or "Word clock". Leading zeros of the first number set the width. */
 function expandEntry(entry: string): string[] {
     const shortEntry = entry.replace(REPEATED_NAME, '$1$2-');
     const [prefix = '', firstDigits, lastDigits, suffix = '', ...rest] = shortEntry.split(RANGE);
     if (!firstDigits || !lastDigits) return [entry];
-    if (rest.length > 0) throw createLabelRefusal(`“${entry}” has two ranges. Put a comma between them.`);
+    if (rest.length > 0) throw createInvalidInputRefusal(`“${entry}” has two ranges. Put a comma between them.`);
 
     const [first, last] = [Number(firstDigits), Number(lastDigits)];
-    if (last < first) throw createLabelRefusal(`“${entry}” runs backwards. Put the lower number first.`);
+    if (last < first) throw createInvalidInputRefusal(`“${entry}” runs backwards. Put the lower number first.`);
     if (last - first >= LIMITS.portsPerDevice)
-        throw createLabelRefusal(`“${entry}” is too many. ${PORT_LIMIT_MESSAGE}`);
+        throw createInvalidInputRefusal(`“${entry}” is too many. ${PORT_LIMIT_MESSAGE}`);
     return Array.from(
         { length: last - first + 1 },
         (_, index) => prefix + String(first + index).padStart(firstDigits.length, '0') + suffix,
@@ -48,12 +44,12 @@ export function parsePortLabels(text: string): string[] {
     const labels: string[] = [];
     for (const entry of entries) {
         if (entry.length > LIMITS.nameLength)
-            throw createLabelRefusal(`Use at most ${LIMITS.nameLength} characters for each name.`);
+            throw createInvalidInputRefusal(`Use at most ${LIMITS.nameLength} characters for each name.`);
         labels.push(...expandEntry(entry));
-        if (labels.length > LIMITS.portsPerDevice) throw createLabelRefusal(PORT_LIMIT_MESSAGE);
+        if (labels.length > LIMITS.portsPerDevice) throw createInvalidInputRefusal(PORT_LIMIT_MESSAGE);
     }
     const duplicateLabel = findDuplicateLabel(labels);
-    if (duplicateLabel) throw createLabelRefusal(`“${duplicateLabel}” is listed twice.`);
+    if (duplicateLabel) throw createInvalidInputRefusal(`“${duplicateLabel}” is listed twice.`);
     return labels;
 }
 

@@ -13,7 +13,7 @@ export interface SignalStage {
     isLoop: boolean;
 }
 
-export interface SignalBranch {
+interface SignalBranch {
     /** The output at which the branch leaves an earlier one. Undefined for the main branch. */
     splitOutput?: Port;
     stages: SignalStage[];

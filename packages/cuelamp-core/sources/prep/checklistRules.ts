@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { idSchema, LIMITS } from '../fields';
 import { deriveId } from '../ids';
+import { normalizeName } from '../names';
 import { createRecord, updateRecord, type Change } from '../records/changes';
 import { findRecord, type Reading } from '../records/reads';
 import { Refusal } from '../refusal';
-import { normalizeName } from '../schedule/client';
 import { getEditableSession } from '../schedule/sessionRules';
 import { checklistType, copyTemplate, type ChecklistContent, type ChecklistItem } from './checklist';
 import { checklistKindSchema, checklistTemplateType, getChecklistTemplateId } from './checklistTemplate';

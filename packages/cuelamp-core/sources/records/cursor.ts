@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../fields';
-import { Refusal } from '../refusal';
+import { createInvalidInputRefusal } from '../refusal';
 import { DEFAULT_ORDERING, getFieldValue, type Filter, type Ordering } from './query';
 import type { BaseRecord, RecordType } from './recordType';
 
@@ -14,10 +14,7 @@ function decodeCursor(recordType: RecordType, cursor: string, field: string): [u
     try {
         return z.tuple([fieldSchema, idSchema]).parse(JSON.parse(cursor));
     } catch {
-        throw new Refusal('invalid_input', 'Expected the nextCursor of the previous page.', {
-            status: 400,
-            field: 'cursor',
-        });
+        throw createInvalidInputRefusal('Expected the nextCursor of the previous page.', 'cursor');
     }
 }
 

@@ -12,11 +12,15 @@ export const pageParamsSchema = z.object({
     cursor: z.string().max(2000).optional(),
     limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(200),
 });
-export type PageParams = z.infer<typeof pageParamsSchema>;
+type PageParams = z.infer<typeof pageParamsSchema>;
 
 export interface Page<Element> {
     items: Element[];
     nextCursor: string | null;
+}
+
+export function createPageSchema<Element extends z.ZodType>(elementSchema: Element) {
+    return z.object({ items: z.array(elementSchema), nextCursor: z.string().nullable() });
 }
 
 /** The `GET <collection>` route of a record type. */

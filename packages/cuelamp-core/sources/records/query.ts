@@ -1,4 +1,4 @@
-export type Scalar = string | number | boolean | null;
+type Scalar = string | number | boolean | null;
 
 export interface Operators<Value = Scalar> {
     in?: readonly Value[];
@@ -36,6 +36,12 @@ export const DEFAULT_ORDERING: Ordering = { field: 'id', direction: 'asc' };
 
 export function getFieldValue(record: object, field: string): Scalar {
     return (record as Record<string, Scalar>)[field] ?? null;
+}
+
+/** Selects a field that is set, or one that is null. An undefined `isSet` selects both. */
+export function buildIsSetCondition(isSet: boolean | undefined): { not: null } | null | undefined {
+    if (isSet === undefined) return undefined;
+    return isSet ? { not: null } : null;
 }
 
 export function isOperators(condition: unknown): condition is Operators {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, emailSchema, idSchema, LIMITS, nameSchema, searchSchema } from '../fields';
+import { normalizeName } from '../names';
 import { createRecord, type Change } from '../records/changes';
 import { defineList } from '../records/list';
 import { baseRecordSchema, defineRecordType } from '../records/recordType';
@@ -30,18 +31,6 @@ export const clientInputSchema = z.object({
     email: blankAsNullSchema.pipe(emailSchema.nullable()).nullish(),
     phone: blankAsNullSchema.pipe(phoneSchema.nullable()).nullish(),
 });
-
-/** Lowercases `name`, strips accents, straightens apostrophes and collapses whitespace. */
-export function normalizeName(name: string): string {
-    return name
-        .toLowerCase()
-        .normalize('NFD')
-        .replace(/[\u0300-\u036f]/g, '')
-        .normalize('NFC')
-        .replace(/[‘’]/g, "'")
-        .replace(/\s+/g, ' ')
-        .trim();
-}
 
 export const clientType = defineRecordType({
     collection: 'clients',

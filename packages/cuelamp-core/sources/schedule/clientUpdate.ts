@@ -1,8 +1,9 @@
 import { defineEdit } from '../edits/edit';
+import { normalizeName } from '../names';
 import { savedPatchType } from '../patch/savedPatch';
 import { updateRecord, updateRecordIfLatest, type Change } from '../records/changes';
 import { findRecords, getRecord, type Reading } from '../records/reads';
-import { clientInputSchema, clientType, normalizeName } from './client';
+import { clientInputSchema, clientType } from './client';
 import { sessionType } from './session';
 import { canEditSchedule } from './sessionRules';
 

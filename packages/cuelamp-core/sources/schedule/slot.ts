@@ -19,8 +19,12 @@ export function doIntervalsOverlap(left: Interval, right: Interval): boolean {
     return left.start < right.end && right.start < left.end;
 }
 
-export function assertValidSessionInterval({ start, end }: Interval): void {
+export function assertEndAfterStart({ start, end }: Interval): void {
     if (end <= start) throw new Refusal('end_before_start', 'The end must come after the start.', { field: 'end' });
+}
+
+export function assertValidSessionInterval({ start, end }: Interval): void {
+    assertEndAfterStart({ start, end });
     if (getDurationMs(start, end) > LIMITS.sessionDays * DAY_MS) {
         throw new Refusal('session_too_long', `A session can last at most ${LIMITS.sessionDays} days.`, {
             field: 'end',

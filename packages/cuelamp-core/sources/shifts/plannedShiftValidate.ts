@@ -1,6 +1,7 @@
 import { findRecords, getRecord, type Reading } from '../records/reads';
 import type { RecordFields } from '../records/recordType';
 import { Refusal } from '../refusal';
+import { assertEndAfterStart } from '../schedule/slot';
 import { memberType } from '../team/member';
 import { getDurationMs, HOUR_MS } from '../time/instants';
 import { buildPlannedShiftOverlapFilter, plannedShiftType, type PlannedShift } from './plannedShift';
@@ -13,7 +14,7 @@ export function* validatePlannedShift(
     { id, memberId, start, end }: RecordFields<PlannedShift>,
     timezone: string,
 ): Reading<void> {
-    if (end <= start) throw new Refusal('end_before_start', 'The end must come after the start.', { field: 'end' });
+    assertEndAfterStart({ start, end });
     if (getDurationMs(start, end) > MAX_PLANNED_SHIFT_HOURS * HOUR_MS) {
         throw new Refusal('shift_too_long', `A planned shift can be at most ${MAX_PLANNED_SHIFT_HOURS} hours.`, {
             field: 'end',

@@ -3,7 +3,7 @@ import type { EditContext } from '../edits/edit';
 import { deriveId } from '../ids';
 import { createRecord, updateRecordIfLatest, type Change } from '../records/changes';
 import { findRecords, getRecord, type Reading } from '../records/reads';
-import { createForbiddenRefusal, Refusal } from '../refusal';
+import { createForbiddenRefusal, createInvalidInputRefusal, Refusal } from '../refusal';
 import { getDurationMs, HOUR_MS } from '../time/instants';
 import { isShiftEmpty, shiftType, truncateToMinute, type Shift } from './shift';
 import type { ShiftCorrection } from './shiftCorrection';
@@ -105,11 +105,11 @@ export function* buildCorrectionWrite(
         return yield* buildShiftUpdate(shift, { clockIn, clockOut }, context);
     }
     if (clockIn === null || clockOut === null) {
-        throw new Refusal('invalid_input', 'A missed shift needs a clock-in and a clock-out.', { status: 400 });
+        throw createInvalidInputRefusal('A missed shift needs a clock-in and a clock-out.');
     }
     return yield* buildShiftInsert({ id: deriveId('missedShift', id), memberId, clockIn, clockOut }, context);
 }
 
 export function createNoTimeRefusal(): Refusal {
-    return new Refusal('invalid_input', 'Change the clock-in or the clock-out.', { status: 400 });
+    return createInvalidInputRefusal('Change the clock-in or the clock-out.');
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
 import { createTextSchema, emailSchema, idSchema, LIMITS, nameSchema } from '../fields';
+import { createPageSchema } from '../records/list';
 import { baseRecordSchema, defineRecordType } from '../records/recordType';
 import { timezoneSchema } from '../time/zones';
 import { DEFAULT_PERMISSIONS, permissionSchema, roleSchema, type Permission, type Role } from './permissions';
@@ -48,5 +49,5 @@ export const membershipListEndpoint = defineEndpoint({
     method: 'GET',
     path: 'workspaces',
     input: z.object({}),
-    output: z.object({ items: z.array(membershipSchema), nextCursor: z.null() }),
+    output: createPageSchema(membershipSchema),
 });

@@ -21,7 +21,7 @@ const DATE_STYLES = {
     /** January 2027 */
     monthYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 const dateFormatters: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 

@@ -2,6 +2,7 @@ import {
     allowEveryMember,
     commitSchema,
     createHistoryEndpoint,
+    createPageSchema,
     EDITS,
     HEADERS,
     idSchema,
@@ -59,7 +60,7 @@ function addListRoute(router: Router, { database }: ServerContext, list: ListDef
             method: 'GET',
             path: collection,
             input: list.params.safeExtend(pageParamsSchema.shape) as typeof pageParamsSchema,
-            output: z.object({ items: z.array(schema), nextCursor: z.string().nullable() }),
+            output: createPageSchema(schema),
             isAllowed: allowEveryMember,
         },
         (params, { readContext }) =>

@@ -1,4 +1,4 @@
-import { Refusal, toErrorBody } from '@cuelamp/core';
+import { createInvalidInputRefusal, Refusal, toErrorBody } from '@cuelamp/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 function toClientRefusal(error: FastifyError | Refusal): Refusal | undefined {
@@ -6,7 +6,7 @@ function toClientRefusal(error: FastifyError | Refusal): Refusal | undefined {
     if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE')
         return new Refusal('too_large', 'A request can be at most 1 MB.', { status: 413 });
     if (error.statusCode === 413) return new Refusal('too_large', error.message, { status: 413 });
-    if (error.statusCode && error.statusCode < 500) return new Refusal('invalid_input', error.message, { status: 400 });
+    if (error.statusCode && error.statusCode < 500) return createInvalidInputRefusal(error.message);
     return undefined;
 }
 

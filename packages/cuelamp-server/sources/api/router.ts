@@ -1,10 +1,10 @@
 import type { Readable } from 'node:stream';
 import {
     createForbiddenRefusal,
+    createInvalidInputRefusal,
     HEADERS,
     idSchema,
     parseInput,
-    Refusal,
     type Endpoint,
     type RouteDefinition,
     type WorkspaceEndpoint,
@@ -54,7 +54,7 @@ export function readWorkspaceId(request: FastifyRequest): string {
 export function readRawInput({ method, query, body, params }: FastifyRequest): object {
     const fields = (method === 'GET' ? query : body) ?? {};
     if (typeof fields !== 'object' || Array.isArray(fields)) {
-        throw new Refusal('invalid_input', 'Send a JSON object, with Content-Type: application/json.', { status: 400 });
+        throw createInvalidInputRefusal('Send a JSON object, with Content-Type: application/json.');
     }
     return Object.assign({}, fields, params);
 }

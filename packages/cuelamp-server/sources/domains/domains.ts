@@ -3,6 +3,7 @@ import { defineEditEffect, type EditEffect } from '../edits/editEffect';
 import { authDomain } from './auth';
 import { bankDomain } from './books/bank';
 import { expensesDomain } from './books/expenses';
+import { reportsDomain } from './books/reports';
 import type { Domain } from './domain';
 import { moneyDomain } from './money';
 import { patchDomain } from './patch';
@@ -17,6 +18,7 @@ export const DOMAINS: Domain[] = [
     moneyDomain,
     expensesDomain,
     bankDomain,
+    reportsDomain,
 ];
 
 /** Returns one effect that runs every domain's effects for `edit` in order, or undefined when there are none. */

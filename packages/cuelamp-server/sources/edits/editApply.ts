@@ -23,7 +23,7 @@ import { writeEdit } from '../storage/recordWrite';
 import type { EditEffect } from './editEffect';
 import { runTransaction } from './transaction';
 
-export interface EditRequest {
+interface EditRequest {
     edit: EditDefinition;
     effect?: EditEffect;
     credential: Credential;

@@ -21,7 +21,7 @@ export interface LivePublisher {
     revokeWorkspace(workspaceId: string): void;
 }
 
-export interface LiveServer extends LivePublisher {
+interface LiveServer extends LivePublisher {
     countSockets(): number;
     close(): Promise<void>;
 }

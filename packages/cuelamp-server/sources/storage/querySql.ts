@@ -20,7 +20,7 @@ const COMPARISON_OPERATORS: Record<string, string> = {
 type BindValue = (column: string, value: unknown) => string;
 
 /** Returns an ILIKE pattern that matches `text` literally, anywhere in a value. */
-export function buildContainsPattern(text: string): string {
+function buildContainsPattern(text: string): string {
     return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 }
 

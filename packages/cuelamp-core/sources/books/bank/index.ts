@@ -9,7 +9,6 @@ import { bankTransactionExcludeEdit } from './bankTransactionExclude';
 import { bankTransactionMatchEdit } from './bankTransactionMatch';
 import { bankTransactionUnreconcileEdit } from './bankTransactionUnreconcile';
 
-export * from '../reports';
 export * from './bankAccount';
 export * from './bankConnection';
 export * from './bankDisconnect';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { dateSchema, flagSchema, idSchema, nameSchema, noteSchema, searchSchema } from '../../fields';
 import { centsSchema, formatAmount, parseAmount, positiveCentsSchema } from '../../money/amounts';
 import { defineList } from '../../records/list';
-import type { Filter } from '../../records/query';
+import { buildIsSetCondition, type Filter } from '../../records/query';
 import { baseRecordSchema, defineRecordType } from '../../records/recordType';
 import { Refusal } from '../../refusal';
 import { allowEveryMember, requireAnyPermission, requirePermissions } from '../../team/permissions';
@@ -62,8 +62,8 @@ export function buildExpenseFilter(params: ExpenseListParams): Filter<Expense> {
         date: { gte: from, lte: to },
         category,
         ...(search && buildSearchFilter(search)),
-        ...(hasReceipt !== undefined && { receiptId: hasReceipt ? { not: null } : null }),
-        ...(reconciled !== undefined && { bankTxnId: reconciled ? { not: null } : null }),
+        receiptId: buildIsSetCondition(hasReceipt),
+        bankTxnId: buildIsSetCondition(reconciled),
     };
 }
 

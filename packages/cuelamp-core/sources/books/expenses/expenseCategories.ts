@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineWorkspaceEndpoint } from '../../api/endpoint';
+import { createPageSchema } from '../../records/list';
 import { canReadExpenses, expenseType } from './expense';
 
 /** Offered in forms and to the receipt reader. A studio may type any other category. */
@@ -25,7 +26,7 @@ export const expenseCategoryListEndpoint = defineWorkspaceEndpoint({
     method: 'GET',
     path: 'expense-categories',
     input: z.object({}),
-    output: z.object({ items: z.array(z.string()), nextCursor: z.null() }),
+    output: createPageSchema(z.string()),
     isAllowed: canReadExpenses,
     dependsOn: [expenseType],
 });

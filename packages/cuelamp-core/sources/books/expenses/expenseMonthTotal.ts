@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineWorkspaceEndpoint } from '../../api/endpoint';
 import { dateSchema } from '../../fields';
+import { sumCents } from '../../money/amounts';
 import { findRecords, type Reading } from '../../records/reads';
 import { getMonthEndDate, getMonthStartDate } from '../../time/dates';
 import { buildExpenseFilter, canReadExpenses, expenseListParamsSchema, expenseType, type Expense } from './expense';
@@ -17,7 +18,7 @@ export const expenseMonthTotalEndpoint = defineWorkspaceEndpoint({
 });
 
 export function sumExpenses(expenses: Pick<Expense, 'amount'>[]): number {
-    return expenses.reduce((total, { amount }) => total + amount, 0);
+    return sumCents(expenses.map(({ amount }) => amount));
 }
 
 export function* readExpenseMonthTotal({

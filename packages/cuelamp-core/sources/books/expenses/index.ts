@@ -20,6 +20,7 @@ export * from './receipt';
 export * from './receiptConsent';
 export * from './receiptCreateExpense';
 export * from './receiptDelete';
+export * from './receiptDuplicates';
 export * from './receiptFiles';
 export * from './receiptMatch';
 export * from './receiptRead';

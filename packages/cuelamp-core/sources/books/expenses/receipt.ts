@@ -2,10 +2,11 @@ import { z } from 'zod';
 import { dateSchema, flagSchema, idSchema, instantSchema, nameSchema } from '../../fields';
 import { centsSchema } from '../../money/amounts';
 import { defineList } from '../../records/list';
+import { buildIsSetCondition } from '../../records/query';
 import { baseRecordSchema, defineRecordType } from '../../records/recordType';
 import { canEditExpenses, expenseSchema } from './expense';
 
-export const RECEIPT_MIME_TYPES = ['image/jpeg', 'image/png', 'application/pdf'] as const;
+const RECEIPT_MIME_TYPES = ['image/jpeg', 'image/png', 'application/pdf'] as const;
 export const receiptMimeSchema = z.enum(RECEIPT_MIME_TYPES);
 
 /** What the reader found in a document. A field is null when it was missing or invalid. */
@@ -70,7 +71,7 @@ export const receiptList = defineList({
     recordType: receiptType,
     params: z.object({ matched: flagSchema, fileHash: fileHashSchema }).partial(),
     buildQuery: ({ matched, fileHash }) => ({
-        where: { fileHash, ...(matched !== undefined && { expenseId: matched ? { not: null } : null }) },
+        where: { fileHash, expenseId: buildIsSetCondition(matched) },
         orderBy: { field: 'uploadedAt', direction: 'desc' },
     }),
 });

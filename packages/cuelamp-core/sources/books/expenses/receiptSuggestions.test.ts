@@ -1,12 +1,6 @@
 import { expect, test } from 'vitest';
-import {
-    findDuplicateExpense,
-    findDuplicateReceipt,
-    getReceiptMatchWindow,
-    isLikelyReceiptMatch,
-    isSameVendor,
-    suggestExpenses,
-} from './receiptSuggestions';
+import { findDuplicateExpense, findDuplicateReceipt } from './receiptDuplicates';
+import { getReceiptMatchWindow, isLikelyReceiptMatch, isSameVendor, suggestExpenses } from './receiptSuggestions';
 
 const PURCHASE = { vendor: 'Cable Barn', date: '2027-01-10', amount: 4210 };
 

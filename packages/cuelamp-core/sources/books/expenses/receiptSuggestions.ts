@@ -1,7 +1,7 @@
 import { addDays, countDaysBetween } from '../../time/dates';
 import { getEarlier, getLater } from '../../time/instants';
 import type { Expense } from './expense';
-import { getReceiptDetails, type Receipt, type ReceiptDetails } from './receipt';
+import type { ReceiptDetails } from './receipt';
 
 const MATCH_WINDOW_DAYS = 14;
 const MAX_SUGGESTION_COUNT = 3;
@@ -9,7 +9,7 @@ const MAX_SUGGESTION_COUNT = 3;
 const SAME_VENDOR_WINDOW_DAYS = 3;
 const MIN_VENDOR_PREFIX_LENGTH = 4;
 
-type Purchase = Pick<ReceiptDetails, 'vendor' | 'date' | 'amount'>;
+export type Purchase = Pick<ReceiptDetails, 'vendor' | 'date' | 'amount'>;
 
 export interface ExpenseSuggestion {
     expense: Expense;
@@ -73,24 +73,4 @@ export function suggestExpenses({ vendor, date, amount }: Purchase, expenses: Ex
         .filter(isPlausibleMatch)
         .sort(compareSuggestions)
         .slice(0, MAX_SUGGESTION_COUNT);
-}
-
-function isSamePurchase(left: Purchase, right: Purchase): boolean {
-    if (left.amount === null || left.date === null) return false;
-    return (
-        left.amount === right.amount && left.date === right.date && isSameVendor(left.vendor ?? '', right.vendor ?? '')
-    );
-}
-
-/** Finds an expense for the same purchase that already has a receipt. */
-export function findDuplicateExpense(purchase: Purchase, expenses: Expense[]): Expense | undefined {
-    return expenses.find((expense) => expense.receiptId !== null && isSamePurchase(purchase, expense));
-}
-
-/** Finds another receipt that holds the same file or shows the same purchase. */
-export function findDuplicateReceipt(receipt: Receipt, receipts: Receipt[]): Receipt | undefined {
-    const details = getReceiptDetails(receipt);
-    return receipts
-        .filter(({ id }) => id !== receipt.id)
-        .find((other) => other.fileHash === receipt.fileHash || isSamePurchase(details, getReceiptDetails(other)));
 }

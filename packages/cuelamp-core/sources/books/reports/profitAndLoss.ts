@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineDownload, defineWorkspaceEndpoint } from '../../api/endpoint';
 import { dateSchema } from '../../fields';
-import { sumCents } from '../../money/invoiceTotals';
+import { sumCents } from '../../money/amounts';
 import { paymentType } from '../../money/payment';
 import { requirePermissions } from '../../team/permissions';
 import { expenseType } from '../expenses/expense';

@@ -6,7 +6,7 @@ export interface UserRow {
     passwordHash: string | null;
 }
 
-export interface AuthTokenRow {
+interface AuthTokenRow {
     id: string;
     tokenHash: string;
     userId: string;

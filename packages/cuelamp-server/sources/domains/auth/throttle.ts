@@ -4,7 +4,7 @@ import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { hashSecret } from '../../security/secrets';
 import type { Database } from '../../storage/database';
 
-export interface Throttle {
+interface Throttle {
     /** Counts one attempt for `key`, and throws a 429 refusal past the limit unless `isExempt`. */
     countAttempt(key: string, options?: { isExempt: boolean }): Promise<void>;
     resetAttempts(key: string): Promise<void>;

@@ -8,7 +8,6 @@ import {
 import { defineEditEffect } from '../../../edits/editEffect';
 import { enqueueJob } from '../../../jobs/job';
 import type { Domain } from '../../domain';
-import { registerReportRoutes } from '../reports';
 import { connectBank } from './bankConnect';
 import { updateConnectionState } from './connectionState';
 import { bankImportJob, bankImportScheduleJob } from './importJobs';
@@ -24,8 +23,6 @@ export const bankDomain: Domain = {
         ),
     ],
     registerRoutes(router, context) {
-        registerReportRoutes(router, context);
-
         router.addWorkspaceEndpoint(bankSetupEndpoint, () => ({ url: context.services.bank?.setupUrl ?? null }));
 
         router.addWorkspaceEndpoint(bankConnectEndpoint, ({ setupToken }, { readContext: { workspaceId, actor } }) =>
