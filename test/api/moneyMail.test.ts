@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
     clientType,
     clientUpdateEdit,
@@ -9,6 +10,10 @@ import {
     updateRecord,
     workspaceProfileType,
 } from '@cuelamp/core';
+import { invoiceMailJob } from '@cuelamp/server/domains/money/invoiceMailJob';
+import { runTransaction } from '@cuelamp/server/edits/transaction';
+import { enqueueJob } from '@cuelamp/server/jobs/job';
+import { sql } from 'kysely';
 import { expect, onTestFinished, vi } from 'vitest';
 import { countRaceStatuses, createStudioAt, test } from '../support/apiTest';
 import { readPdfPageTexts } from '../support/pdfText';
@@ -192,4 +197,19 @@ test('a client name with accents, markup and a line break stays text', async ({ 
     expect(mail.headers.has('bcc')).toBe(false);
     expect(mail.html).toContain('Céleste &lt;b&gt;Łuk&lt;/b&gt; Bcc: other@example.test');
     expect((await readPdfPageTexts(mail.attachments[0].content))[0]).toContain('Céleste <b>Łuk</b> Bcc:');
+});
+
+test('a mail job that a crash interrupted during its last attempt runs again', async ({ server, studio }) => {
+    const { id: invoiceId, clientEmail, fetchInvoice } = await createTestInvoice(studio);
+    const mail = { id: randomUUID(), kind: 'invoice', recipient: clientEmail, status: 'sending' };
+    await studio.writeChanges([updateRecord(invoiceType, await fetchInvoice(), { mails: [mail] })]);
+    const payload = { workspaceId: studio.workspaceId, invoiceId, mailId: mail.id };
+
+    await runTransaction(server.context, async (transaction) => {
+        await enqueueJob(transaction, invoiceMailJob, payload, { deduplicationKey: mail.id });
+        await sql`select graphile_worker.reschedule_jobs(array[id], attempts => ${invoiceMailJob.maxAttempts}::int)
+            from graphile_worker.jobs where key = ${mail.id}`.execute(transaction.database);
+    });
+
+    await expect.poll(fetchInvoice, { timeout: 20_000 }).toMatchObject({ mails: [{ status: 'sent' }] });
 });

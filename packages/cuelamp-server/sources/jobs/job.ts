@@ -6,10 +6,13 @@ import type { Database } from '../storage/database';
 /** A job must finish within this time. After it, the job is presumed abandoned by a crashed server and runs again. */
 export const JOB_TIMEOUT_MS = 5 * 60_000;
 
+/** Attempts beyond `maxAttempts`, so that a job whose last attempt ends in a crash can still record its outcome. */
+const RECOVERY_ATTEMPT_COUNT = 1;
+
 export interface Job<Payload = unknown> {
     /** A snake_case identifier. It is stored with queued jobs, so it never changes. */
     name: string;
-    /** A job that throws is retried after e^attempt seconds, up to this many attempts in total. */
+    /** A job that throws is retried after e^attempt seconds. `isLastAttempt` is true from this attempt on. */
     maxAttempts: number;
     /** A crontab expression in UTC. A scheduled run has no payload and happens on one server. */
     schedule?: string;
@@ -36,6 +39,6 @@ export async function enqueueJob<Payload>(
     const storedPayload = { encrypted: encryptText(JSON.stringify(payload ?? null), settings.SECRET_KEY) };
     await sql`select from graphile_worker.add_job(
         ${job.name}, ${JSON.stringify(storedPayload)}::json,
-        max_attempts => ${job.maxAttempts}::int, run_at => ${runAt ?? null}::timestamptz, job_key => ${deduplicationKey ?? null}::text
+        max_attempts => ${job.maxAttempts + RECOVERY_ATTEMPT_COUNT}::int, run_at => ${runAt ?? null}::timestamptz, job_key => ${deduplicationKey ?? null}::text
     )`.execute(database);
 }

@@ -19,7 +19,7 @@ function createTask(job: Job, context: ServerContext): Task {
     return async (storedPayload, helpers) => {
         const { encrypted } = storedPayload as { encrypted?: string };
         const payload: unknown = encrypted && JSON.parse(decryptText(encrypted, context.settings.SECRET_KEY));
-        await job.run(payload, context, { isLastAttempt: helpers.job.attempts >= helpers.job.max_attempts });
+        await job.run(payload, context, { isLastAttempt: helpers.job.attempts >= job.maxAttempts });
     };
 }
 
