@@ -119,7 +119,7 @@ export function createMemoryServer(getNow = () => new Date().toISOString()) {
         };
     }
 
-    function authenticate({ headers }: MemoryRequest, requestedWorkspaceId: unknown = workspaceId): ReadContext {
+    function authenticateRequest({ headers }: MemoryRequest, requestedWorkspaceId: unknown = workspaceId): ReadContext {
         const account = accountsByAuthorization.get(headers.authorization);
         if (!account) throw createSignInRefusal();
         const member = read(getRecord(memberType, account.memberId));
@@ -160,7 +160,7 @@ export function createMemoryServer(getNow = () => new Date().toISOString()) {
         return {
             method,
             path: `workspaces/:workspaceId/${path}`,
-            handle: (input, request) => handle(input, authenticate(request, input.workspaceId), request),
+            handle: (input, request) => handle(input, authenticateRequest(request, input.workspaceId), request),
         };
     }
 
@@ -185,7 +185,7 @@ export function createMemoryServer(getNow = () => new Date().toISOString()) {
         {
             ...membershipListEndpoint,
             handle: (_input, request) => ({
-                items: [{ ...profile, ...authenticate(request).actor }],
+                items: [{ ...profile, ...authenticateRequest(request).actor }],
                 nextCursor: null,
             }),
         },

@@ -54,12 +54,12 @@ export async function startServer({
         context,
     );
 
-    async function stop(): Promise<void> {
+    async function stopServer(): Promise<void> {
         // Closing ends only the connections that are idle at that moment. A keep-alive one would stay open after its response.
         const idleCheckTimer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
         await Promise.all([app.close(), live.close(), metricsServer?.close(), stopJobRunner()]);
         clearInterval(idleCheckTimer);
         await Promise.all([database.destroy(), messagingPool.end()]);
     }
-    return { context, url, stop };
+    return { context, url, stop: stopServer };
 }

@@ -27,7 +27,7 @@ function listExpectedIds(plannedShifts, sessions) {
     return listExpectedShifts(memberId, plannedShifts, sessions, 'America/New_York').map(({ id }) => id);
 }
 
-test('a planned shift takes the place of the sessions on its day', () => {
+test('a planned shift replaces the sessions on its day', () => {
     const sessions = [
         createSession('monday', '07T09:00', '07T10:00'),
         createSession('tuesday', '08T09:00', '08T10:00'),

@@ -56,11 +56,11 @@ function toHandshakeError(error: unknown): Error {
 
 /** The adapter does not release its LISTEN connection when that is lost, which would use up the pool after a few outages. */
 function createAdapterPool(pool: pg.Pool): pg.Pool {
-    async function connect(): Promise<pg.PoolClient> {
+    async function acquireClient(): Promise<pg.PoolClient> {
         const client = await pool.connect();
         return client.once('end', () => client.release(true));
     }
-    return { connect, query: pool.query.bind(pool) } as pg.Pool;
+    return { connect: acquireClient, query: pool.query.bind(pool) } as pg.Pool;
 }
 
 export function attachLiveServer(
