@@ -68,5 +68,5 @@ test('the owner of an empty studio adds the first room from Today', async ({ stu
     await page.getByLabel('Room name').fill('Live room');
     await page.getByRole('button', { name: 'Save' }).click();
 
-    await expect(page.getByText('1 of 3 done')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Done Add a room' })).toBeVisible();
 });
