@@ -127,3 +127,19 @@ test('deleting the workspace removes every bank row', async ({ server, studio })
         expect(rows, table).toEqual([]);
     }
 });
+
+test('a debit cannot create an expense with the id of a matched one', async ({ server, studio }) => {
+    const [firstDebit, secondDebit] = await importTransactions(server, studio, { 'CABLE BARN': -4210, DELI: -900 });
+    const expense = {
+        expenseId: randomUUID(),
+        vendor: 'Cable Barn',
+        date: firstDebit.date,
+        amount: 4210,
+        category: 'Supplies',
+    };
+    await studio.owner.sendEdit(bankTransactionCreateExpenseEdit, { ...expense, id: firstDebit.id });
+
+    await expect(
+        studio.owner.sendEdit(bankTransactionCreateExpenseEdit, { ...expense, id: secondDebit.id }),
+    ).rejects.toMatchObject({ code: 'duplicate_id' });
+});

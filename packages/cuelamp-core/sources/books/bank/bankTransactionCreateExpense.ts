@@ -2,7 +2,7 @@ import { defineEdit } from '../../edits/edit';
 import { idSchema } from '../../fields';
 import { readVisibleRecord } from '../../records/list';
 import { canEditExpenses, describeExpense } from '../expenses/expense';
-import { createExpenseRecord, expenseDetailsSchema } from '../expenses/expenseCreate';
+import { assertExpenseIdUnused, createExpenseRecord, expenseDetailsSchema } from '../expenses/expenseCreate';
 import { bankTransactionType } from './bankTransaction';
 import { resolveBankTransaction } from './bankTransactionResolve';
 
@@ -15,6 +15,7 @@ export const bankTransactionCreateExpenseEdit = defineEdit({
     isAllowed: canEditExpenses,
     *decide({ id, expenseId, ...details }, context) {
         const transaction = yield* readVisibleRecord(bankTransactionType, id, context);
+        yield* assertExpenseIdUnused(expenseId);
         return {
             changes: [
                 resolveBankTransaction(transaction, { resolution: 'expense', expenseId }, context.editedAt),

@@ -1,7 +1,8 @@
 import type { z } from 'zod';
 import { defineEdit } from '../../edits/edit';
 import { idSchema } from '../../fields';
-import { createRecord, type Change } from '../../records/changes';
+import { createDuplicateIdRefusal, createRecord, type Change } from '../../records/changes';
+import { findRecord, type Reading } from '../../records/reads';
 import {
     assertTaxWithinAmount,
     canEditExpenses,
@@ -25,6 +26,11 @@ export function createExpenseRecord(fields: NewExpense): Change {
     const { id, vendor, date, amount, category, tax = null, note = '', receiptId = null, bankTxnId = null } = fields;
     assertTaxWithinAmount({ tax, amount });
     return createRecord(expenseType, { id, vendor, date, amount, category, tax, note, receiptId, bankTxnId });
+}
+
+/** A rule that also links the new expense needs this, because the link's unique index can fail before the primary key. */
+export function* assertExpenseIdUnused(id: string): Reading<void> {
+    if (yield* findRecord(expenseType, id)) throw createDuplicateIdRefusal();
 }
 
 export const expenseCreateEdit = defineEdit({

@@ -1,7 +1,7 @@
 import { defineEdit } from '../../edits/edit';
 import { idSchema } from '../../fields';
 import { canEditExpenses, describeExpense } from './expense';
-import { createExpenseRecord, expenseDetailsSchema } from './expenseCreate';
+import { assertExpenseIdUnused, createExpenseRecord, expenseDetailsSchema } from './expenseCreate';
 import { getUnmatchedReceipt, linkReceipt } from './receiptLinks';
 
 export const receiptCreateExpenseEdit = defineEdit({
@@ -13,6 +13,7 @@ export const receiptCreateExpenseEdit = defineEdit({
     isAllowed: canEditExpenses,
     *decide({ id, expenseId, ...details }) {
         const receipt = yield* getUnmatchedReceipt(id);
+        yield* assertExpenseIdUnused(expenseId);
         return {
             changes: [
                 createExpenseRecord({ ...details, id: expenseId, receiptId: id }),
