@@ -2,8 +2,7 @@ import type { z } from 'zod';
 import type { WorkspaceRoute } from '../api/endpoint';
 import { stampChanges, type Change } from '../records/changes';
 import type { Reading } from '../records/reads';
-import type { ReadContext } from '../records/recordType';
-import type { RecordType } from '../records/recordType';
+import type { ReadContext, RecordType } from '../records/recordType';
 import { createForbiddenRefusal } from '../refusal';
 
 export interface EditContext extends ReadContext {
