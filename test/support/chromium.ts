@@ -2,7 +2,8 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { StartupError } from '@cuelamp/server/startupError';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first because it opens pages in half the time. */
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export function getChromiumLaunchOptions(): { executablePath: string; args: string[] } {
     const candidates = process.env.CHROMIUM_PATH
