@@ -1,24 +1,18 @@
 import { shiftType } from '@cuelamp/core';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createMemoryFetch, MEMORY_SERVER_URL } from '../../../../../test/memoryServer/memoryFetch';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createMemoryServer } from '../../../../../test/memoryServer/memoryServer';
-import { createPhone, renderApp } from '../../../../../test/native/renderApp';
+import { renderApp } from '../../../../../test/native/renderApp';
+import { pressButton, signInAsMember } from '../../../../../test/native/signIn';
 
 async function signInAsEngineer() {
     const server = createMemoryServer();
-    const { user, password } = server.addMember('engineer', 'Mara Quill');
-    globalThis.fetch = createMemoryFetch(server);
-    const phone = createPhone(MEMORY_SERVER_URL);
-    renderApp(phone);
-    fireEvent.changeText(await screen.findByLabelText('Email'), user.email);
-    fireEvent.changeText(screen.getByLabelText('Password'), password);
-    await pressButton('Sign in');
-    await screen.findByText('Nobody is clocked in');
-    return { server, phone };
+    return { server, phone: await signInAsMember(server, 'engineer', 'Mara Quill') };
 }
 
-async function pressButton(name) {
-    fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+/** Waits out the double-tap guard, whose timer would otherwise keep the Jest worker from exiting. */
+async function pressClockButton(name) {
+    await pressButton(name);
+    await screen.findByRole('button', { name: /^Clock (in|out)$/, disabled: false });
 }
 
 test('the token is kept in the secure store and nowhere else', async () => {
@@ -31,7 +25,7 @@ test('the token is kept in the secure store and nowhere else', async () => {
 test('Clock in starts the timer and lists the member', async () => {
     await signInAsEngineer();
 
-    await pressButton('Clock in');
+    await pressClockButton('Clock in');
 
     expect(await screen.findByRole('timer')).toBeOnTheScreen();
     expect(await screen.findByText('Mara Quill')).toBeOnTheScreen();
@@ -39,9 +33,9 @@ test('Clock in starts the timer and lists the member', async () => {
 
 test('Clock out closes the shift, with the app as its source', async () => {
     const { server } = await signInAsEngineer();
-    await pressButton('Clock in');
+    await pressClockButton('Clock in');
 
-    await pressButton('Clock out');
+    await pressClockButton('Clock out');
 
     await waitFor(() =>
         expect(server.workspace.listRecords(shiftType)).toMatchObject([
@@ -56,7 +50,7 @@ test('a phone that starts with no network opens on Today and can clock in', asyn
     globalThis.fetch = () => Promise.reject(new TypeError('Network request failed'));
     renderApp(phone);
 
-    await pressButton('Clock in');
+    await pressClockButton('Clock in');
 
     expect(await screen.findByRole('timer')).toBeOnTheScreen();
     expect(await screen.findByText(/1 edit waiting/)).toBeOnTheScreen();
@@ -66,7 +60,7 @@ test('a clock-in that meets 403 is discarded with a notice', async () => {
     const { server } = await signInAsEngineer();
     server.faults.isForbidden = true;
 
-    await pressButton('Clock in');
+    await pressClockButton('Clock in');
 
     expect(await screen.findByText(/Not saved: Clock in/)).toBeOnTheScreen();
     expect(screen.queryByRole('timer')).not.toBeOnTheScreen();
