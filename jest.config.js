@@ -28,7 +28,11 @@ module.exports = {
         testMatch: ['<rootDir>/sources/**/*.test.tsx'],
         testPathIgnorePatterns: ['\\.test\\.ts$'],
         resolver: 'react-native-worklets/jest/resolver',
-        moduleNameMapper: { '^@/(.*)$': '<rootDir>/sources/$1' },
+        moduleNameMapper: {
+            '^@/(.*)$': '<rootDir>/sources/$1',
+            // The package's "react-native" entry, which Metro uses. The worklets of its CommonJS build do not run.
+            '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+        },
         transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
         setupFiles: ['react-native-unistyles/mocks', 'react-native-gesture-handler/jestSetup'],
         setupFilesAfterEnv: ['nativeModules.ts', 'testSetup.ts'].map(resolveSupportFile),

@@ -1,20 +1,34 @@
 import {
     BottomSheetBackdrop,
     BottomSheetModal,
+    BottomSheetModalProvider,
     BottomSheetScrollView,
-    BottomSheetTextInput,
     type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
-import { BackHandler, useWindowDimensions, View } from 'react-native';
-import { useUnistyles } from 'react-native-unistyles';
+import { useCallback, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { create } from 'zustand';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
-import { InputComponentContext, type InputComponent } from '../forms/InputBox';
+import { InputComponentContext } from '../forms/InputBox';
 import { requestSheetClose, SheetContent, type SheetProps } from './SheetContent';
+import { SheetTextInput } from './SheetTextInput';
 
-export { BottomSheetModalProvider as SheetHost } from '@gorhom/bottom-sheet';
+const SHEET_COMPONENTS = { Input: SheetTextInput };
 
-const SHEET_COMPONENTS = { Input: BottomSheetTextInput as InputComponent };
+const useOpenSheetCount = create<number>(() => 0);
+
+/** Renders sheets above `children`, which are hidden from screen readers while a sheet is open. */
+export function SheetHost({ children }: { children: ReactNode }) {
+    const hasOpenSheet = useOpenSheetCount() > 0;
+    return (
+        <BottomSheetModalProvider>
+            <View aria-hidden={hasOpenSheet} collapsable={false} style={styles.host}>
+                {children}
+            </View>
+        </BottomSheetModalProvider>
+    );
+}
 
 /** A bottom sheet, or a floating dialog in a wide layout. It is open while it is mounted. */
 export function Sheet(props: SheetProps) {
@@ -29,9 +43,22 @@ export function Sheet(props: SheetProps) {
         return true;
     });
     useEffect(() => {
-        sheetRef.current?.present();
         const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleHardwareBack());
         return () => subscription.remove();
+    }, []);
+
+    useEffect(() => {
+        const sheet = sheetRef.current;
+        // A sheet avoids the keyboard only for its own inputs.
+        Keyboard.dismiss();
+        sheet?.present();
+        useOpenSheetCount.setState((count) => count + 1);
+        return () => {
+            // On unmount alone, the library leaves a sheet in its portal unless the opening animation has started.
+            sheet?.dismiss();
+            Keyboard.dismiss();
+            useOpenSheetCount.setState((count) => count - 1);
+        };
     }, []);
 
     const renderBackdrop = useCallback(
@@ -48,9 +75,13 @@ export function Sheet(props: SheetProps) {
         [isDirty],
     );
 
+    function isUnmounted(): boolean {
+        return sheetRef.current === null;
+    }
+
     function handleDismiss(): void {
         // The library also reports the dismissal that follows an unmount. By then another sheet may be open.
-        if (sheetRef.current) onClose();
+        if (!isUnmounted()) onClose();
     }
 
     return (
@@ -71,7 +102,11 @@ export function Sheet(props: SheetProps) {
         >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
                 <InputComponentContext value={SHEET_COMPONENTS}>
-                    <View aria-modal onAccessibilityEscape={() => requestSheetClose(props)}>
+                    <View
+                        // The content outlives this component during the closing animation, where a tap could submit twice.
+                        onStartShouldSetResponderCapture={isUnmounted}
+                        onAccessibilityEscape={() => requestSheetClose(props)}
+                    >
                         <SheetContent {...props} />
                     </View>
                 </InputComponentContext>
@@ -79,3 +114,5 @@ export function Sheet(props: SheetProps) {
         </BottomSheetModal>
     );
 }
+
+const styles = StyleSheet.create({ host: { flex: 1 } });
