@@ -3,7 +3,7 @@ import { getChromiumLaunchOptions } from './test/support/chromium';
 
 export default defineConfig({
     fullyParallel: true,
-    workers: 2,
+    workers: 3,
     timeout: 90_000,
     expect: { timeout: 15_000 },
     reporter: 'list',

@@ -63,13 +63,13 @@ function exchangeCode(studio, code, overrides = {}) {
     });
 }
 
-function asVerified({ email }, fields = {}) {
+function buildVerifiedClaims({ email }, fields = {}) {
     return { email, isVerified: 'on', ...fields };
 }
 
 describe('linking', () => {
     test('a verified email signs in to its existing account, whatever its case', async ({ server, studio }) => {
-        const code = await obtainCode(server, asVerified({ email: studio.engineer.email.toUpperCase() }));
+        const code = await obtainCode(server, buildVerifiedClaims({ email: studio.engineer.email.toUpperCase() }));
 
         expect(await exchangeCode(studio, code)).toMatchObject({
             token: expect.any(String),
@@ -80,7 +80,7 @@ describe('linking', () => {
     test('an invited email gets an account and its membership', async ({ server, studio }) => {
         const invitation = await invitePerson(server, studio.manager, 'assistant');
 
-        await exchangeCode(studio, await obtainCode(server, asVerified(invitation, { name: 'Priya Raman' })));
+        await exchangeCode(studio, await obtainCode(server, buildVerifiedClaims(invitation, { name: 'Priya Raman' })));
 
         expect(await studio.owner.listRecords(memberList)).toContainEqual(
             expect.objectContaining({ displayName: 'Priya Raman', role: 'assistant' }),
@@ -91,8 +91,8 @@ describe('linking', () => {
         const otherStudio = await createTestStudio(server, 'Attic Sound');
         const invitation = await invitePerson(server, otherStudio.owner, 'engineer', studio.engineer.email);
 
-        const withoutCode = await exchangeCode(studio, await obtainCode(server, asVerified(invitation)));
-        const withCode = await exchangeCode(studio, await obtainCode(server, asVerified(invitation)), {
+        const withoutCode = await exchangeCode(studio, await obtainCode(server, buildVerifiedClaims(invitation)));
+        const withCode = await exchangeCode(studio, await obtainCode(server, buildVerifiedClaims(invitation)), {
             invitationCode: invitation.code,
         });
 
@@ -102,7 +102,7 @@ describe('linking', () => {
     test('an email that was not invited gets no account', async ({ server, studio }) => {
         const email = createUniqueEmail();
 
-        await expect(exchangeCode(studio, await obtainCode(server, asVerified({ email })))).rejects.toThrow(
+        await expect(exchangeCode(studio, await obtainCode(server, buildVerifiedClaims({ email })))).rejects.toThrow(
             'hasn’t been invited',
         );
         expect(await findUserByEmail(server.context.database, email)).toBeUndefined();
@@ -116,16 +116,19 @@ describe('linking', () => {
 
     test('a linked subject keeps its user when its email changes', async ({ server, studio }) => {
         const subject = generateSecret();
-        await exchangeCode(studio, await obtainCode(server, asVerified(studio.assistant, { subject })));
+        await exchangeCode(studio, await obtainCode(server, buildVerifiedClaims(studio.assistant, { subject })));
 
-        const { user } = await exchangeCode(studio, await obtainCode(server, asVerified(studio.owner, { subject })));
+        const { user } = await exchangeCode(
+            studio,
+            await obtainCode(server, buildVerifiedClaims(studio.owner, { subject })),
+        );
 
         expect(user.id).toBe(studio.assistant.userId);
     });
 
     test('a second subject cannot link to the same email', async ({ server, studio }) => {
-        await exchangeCode(studio, await obtainCode(server, asVerified(studio.owner)));
-        const code = await obtainCode(server, asVerified(studio.owner, { subject: generateSecret() }));
+        await exchangeCode(studio, await obtainCode(server, buildVerifiedClaims(studio.owner)));
+        const code = await obtainCode(server, buildVerifiedClaims(studio.owner, { subject: generateSecret() }));
 
         await expect(exchangeCode(studio, code)).rejects.toThrow('is linked to another single sign-on account');
     });
@@ -135,14 +138,14 @@ describe('the exchange code', () => {
     const INVALID_CODE_MESSAGE = 'This sign-in has expired or was already used. Start again.';
 
     test('works once', async ({ server, studio }) => {
-        const code = await obtainCode(server, asVerified(studio.engineer));
+        const code = await obtainCode(server, buildVerifiedClaims(studio.engineer));
         await exchangeCode(studio, code);
 
         await expect(exchangeCode(studio, code)).rejects.toThrow(INVALID_CODE_MESSAGE);
     });
 
     test('expires after 60 seconds', async ({ server, studio }) => {
-        const code = await obtainCode(server, asVerified(studio.engineer));
+        const code = await obtainCode(server, buildVerifiedClaims(studio.engineer));
         server.clock.setNow(addMinutes(server.clock.getNow(), 1));
 
         await expect(exchangeCode(studio, code)).rejects.toThrow(INVALID_CODE_MESSAGE);
@@ -155,7 +158,7 @@ describe('the exchange code', () => {
     });
 
     test('needs the verifier of the app that started the flow', async ({ server, studio }) => {
-        const code = await obtainCode(server, asVerified(studio.engineer));
+        const code = await obtainCode(server, buildVerifiedClaims(studio.engineer));
 
         await expect(exchangeCode(studio, code, { codeVerifier: generateSecret() })).rejects.toThrow(
             'was started somewhere else',
@@ -174,14 +177,14 @@ describe('redirects', () => {
     );
 
     test('a wrong state is refused', async ({ server, studio }) => {
-        const callbackUrl = await authorizeAtProvider(server, asVerified(studio.engineer));
+        const callbackUrl = await authorizeAtProvider(server, buildVerifiedClaims(studio.engineer));
         callbackUrl.searchParams.set('state', generateSecret());
 
         expect((await readRedirect(callbackUrl)).href).toBe(`${server.url}/single-sign-on?error=invalid_state`);
     });
 
     test("another flow's state fails at the provider, and neither value is logged", async ({ server, studio }) => {
-        const callbackUrl = await authorizeAtProvider(server, asVerified(studio.owner));
+        const callbackUrl = await authorizeAtProvider(server, buildVerifiedClaims(studio.owner));
         const otherState = (await readRedirect(getStartUrl(server))).searchParams.get('state');
         callbackUrl.searchParams.set('state', otherState);
 
