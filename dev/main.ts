@@ -39,7 +39,7 @@ async function main(): Promise<void> {
     const { values: options } = parseArgs({ options: { reset: { type: 'boolean' } } });
     const host = process.env.HOST ?? 'localhost';
     const port = Number(process.env.PORT ?? 4400);
-    const publicUrl = process.env.PUBLIC_URL ?? `http://${host}:${port}`;
+    const publicUrl = process.env.PUBLIC_URL ?? `http://${host === '0.0.0.0' ? 'localhost' : host}:${port}`;
     if ((await getPort({ port })) !== port)
         throw new StartupError(`Port ${port} is already in use. Stop the program that uses it, or set PORT.`);
 
@@ -70,7 +70,9 @@ async function main(): Promise<void> {
     }
     console.log('Bundling the app…');
     const metroUrl = await startMetro(publicUrl, isLoopbackUrl(`http://${host}`));
-    await createGateway(server.url, metroUrl, standIns.mail.messages).listen({ host, port }).catch(rethrowListenError);
+    await createGateway({ publicUrl, apiUrl: server.url, metroUrl }, standIns.mail.messages)
+        .listen({ host, port })
+        .catch(rethrowListenError);
     printInstructions(publicUrl);
 }
 
