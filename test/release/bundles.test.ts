@@ -32,6 +32,7 @@ test.for([
 ])('the %s bundle holds the app and no test login or stand-in', ([platform, exportName]) => {
     const directory = `packages/cuelamp-app/dist/${exportName}/_expo/static/js/${platform}`;
     const code = readdirSync(directory)
+        .filter((fileName) => fileName.endsWith('.js'))
         .map((fileName) => readFileSync(join(directory, fileName), 'utf8'))
         .join();
 

@@ -12,7 +12,7 @@ export function describeShiftPeriod(start: string, end: string | null, timezone:
     return `${formatDateTime(start, timezone)} to ${formatDateTime(end, timezone)}`;
 }
 
-/** "Mara Quill’s shift", or "a shift" when the member is not cached. */
+/** "Alex Reed’s shift", or "a shift" when the member is not cached. */
 export function* describeMemberShift(memberId: string): Reading<string> {
     const member = yield* findRecord(memberType, memberId);
     return member ? `${member.displayName}’s shift` : 'a shift';

@@ -26,14 +26,13 @@ export async function serveWebApp(
         await app.register(fastifyStatic, {
             root: directory,
             wildcard: false,
+            preCompressed: true,
             cacheControl: false,
-            setHeaders: (response, filePath) =>
-                response.setHeader(
-                    'cache-control',
-                    HASHED_FILE_PATH.test(filePath.slice(directory.length - 1))
-                        ? 'public, max-age=31536000, immutable'
-                        : 'no-cache',
-                ),
+            setHeaders(response, filePath) {
+                const isHashed = HASHED_FILE_PATH.test(filePath.slice(directory.length - 1));
+                response.setHeader('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+                response.setHeader('vary', 'accept-encoding');
+            },
         });
     }
     app.setNotFoundHandler(async (request, reply) => {
